@@ -1,0 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { test as baseTest } from '@playwright/test';
+
+export { expect } from '@playwright/test';
+
+export const test = baseTest.extend<{ email: string }>({
+  email: ({}, provide) => provide(`${randomUUID().slice(0, 8)}@example.com`),
+});
