@@ -1,0 +1,22 @@
+import type { SecureStorageAdapter } from '../../src/adapters/secureStorage';
+
+export interface FakeSecureStorage extends SecureStorageAdapter {
+  items: Map<string, string>;
+}
+
+export function createFakeSecureStorage(): FakeSecureStorage {
+  const items = new Map<string, string>();
+
+  return {
+    items,
+    getItem: (key) => Promise.resolve(items.get(key) ?? null),
+    setItem(key, value) {
+      items.set(key, value);
+      return Promise.resolve();
+    },
+    removeItem(key) {
+      items.delete(key);
+      return Promise.resolve();
+    },
+  };
+}
