@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../theme';
+
+export function Separator({ inset = 0 }: { inset?: number }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      style={{
+        height: StyleSheet.hairlineWidth,
+        marginStart: inset,
+        backgroundColor: colors.border,
+      }}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+export { tileColors, type ColorName } from './colors';
+export { createUseStyles } from './createUseStyles';
+export { motion } from './motion';
+export { radius } from './radius';
+export { shadows } from './shadows';
+export { sizes } from './sizes';
+export { spacing } from './spacing';
+export { getToneColors, type Tone } from './tones';
+export { fontFamilies, typography, type TextVariant } from './typography';
+export { useTheme, type Theme } from './useTheme';
