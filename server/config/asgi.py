@@ -1,0 +1,18 @@
+import os
+
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.core.asgi import get_asgi_application
+from django.urls import path
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+http_application = get_asgi_application()
+
+# Modules that import models can load only after get_asgi_application() has set Django up.
+from accounts.consumers import UpdatesConsumer  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {
+        "http": http_application,
+        "websocket": URLRouter([path("updates", UpdatesConsumer.as_asgi())]),
+    }
+)

@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from accounts.services.users import lock_user
+from conversations.models import Conversation
+from core.changes import Resource, publish_change
+
+
+def rename_conversation(*, conversation: Conversation, title: str) -> Conversation:
+    conversation.title = title
+    Conversation.objects.filter(id=conversation.id).update(title=title)
+    publish_change(user_id=conversation.user_id, resource=Resource.CONVERSATIONS)
+    return conversation
+
+
+@transaction.atomic
+def delete_conversation(*, conversation: Conversation) -> None:
+    # The lock keeps a concurrent send from adding messages between the cascade's statements.
+    lock_user(user_id=conversation.user_id)
+    publish_message_changes(user_id=conversation.user_id, conversation_id=conversation.id)
+    conversation.delete()
+
+
+def publish_message_changes(*, user_id: UUID, conversation_id: UUID) -> None:
+    """Invalidate the messages, and the conversation list that previews the last of them."""
+    publish_change(user_id=user_id, resource=Resource.MESSAGES, resource_id=conversation_id)
+    publish_change(user_id=user_id, resource=Resource.CONVERSATIONS)

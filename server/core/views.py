@@ -1,0 +1,17 @@
+from http import HTTPStatus
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+
+class PublicAPIView(APIView):
+    authentication_classes = ()
+    permission_classes = ()
+
+
+class HealthView(PublicAPIView):
+    @extend_schema(operation_id="getHealth", responses={204: None})
+    def get(self, request: Request) -> Response:
+        return Response(status=HTTPStatus.NO_CONTENT)

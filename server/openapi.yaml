@@ -1,0 +1,708 @@
+openapi: 3.0.3
+info:
+  title: Sayso API
+  version: 1.0.0
+paths:
+  /assistant/stream:
+    post:
+      operationId: streamReply
+      description: Store a message and stream its reply. Repeating a `replyId` returns
+        the stored reply.
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/StreamEvent'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/code:
+    post:
+      operationId: requestSignInCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/sign-out-others:
+    post:
+      operationId: signOutOthers
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /conversations:
+    get:
+      operationId: listConversations
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConversationList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /conversations/{conversationId}:
+    get:
+      operationId: getConversation
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: renameConversation
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedConversationRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteConversation
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /conversations/{conversationId}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /conversations/search:
+    post:
+      operationId: searchConversations
+      description: Find conversations by title. The query is in the body to keep it
+        out of proxy logs.
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConversationSearchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /health:
+    get:
+      operationId: getHealth
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}:
+    get:
+      operationId: getMessage
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/stop:
+    post:
+      operationId: stopMessage
+      description: Stop a streaming reply. Any other message is returned unchanged.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StopMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+components:
+  schemas:
+    CodeVerificationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        locale:
+          type: string
+          minLength: 1
+          maxLength: 64
+          pattern: ^[A-Za-z]{2,8}([-_][A-Za-z0-9]{1,8})*$
+      required:
+      - code
+      - email
+    Conversation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 80
+        preview:
+          type: string
+          readOnly: true
+          description: Start of the last message's Markdown.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - preview
+      - title
+      - updatedAt
+    ConversationSearchRequest:
+      type: object
+      properties:
+        query:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - query
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        conversationId:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+          readOnly: true
+        content:
+          type: string
+          readOnly: true
+        action:
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - streaming
+          - done
+          - failed
+          - stopped
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - action
+      - content
+      - conversationId
+      - createdAt
+      - id
+      - role
+      - status
+    PaginatedConversationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
+    PaginatedMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
+    PatchedConversationRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+    PatchedUserRequest:
+      type: object
+      properties:
+        locale:
+          type: string
+          minLength: 1
+          maxLength: 64
+          pattern: ^[A-Za-z]{2,8}([-_][A-Za-z0-9]{1,8})*$
+        ttsRate:
+          type: number
+          format: double
+          maximum: 2.0
+          minimum: 0.5
+        autoSpeak:
+          type: boolean
+    ReplyRequest:
+      type: object
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        replyId:
+          type: string
+          format: uuid
+        content:
+          type: string
+          minLength: 1
+          maxLength: 8000
+        timeZone:
+          type: string
+          minLength: 1
+        composedAt:
+          type: string
+          format: date-time
+        inputMode:
+          enum:
+          - text
+          - voice
+          type: string
+      required:
+      - composedAt
+      - content
+      - conversationId
+      - inputMode
+      - messageId
+      - replyId
+      - timeZone
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    SignInResult:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    StopMessageRequest:
+      type: object
+      properties:
+        content:
+          type: string
+          description: The text displayed when the user pressed Stop.
+          maxLength: 8000
+      required:
+      - content
+    StreamDeltaEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - delta
+          type: string
+        text:
+          type: string
+      required:
+      - text
+      - type
+    StreamEndEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - end
+          type: string
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - message
+      - type
+    StreamErrorEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - error
+          type: string
+        code:
+          type: string
+      required:
+      - code
+      - type
+    StreamEvent:
+      oneOf:
+      - $ref: '#/components/schemas/StreamStartEvent'
+      - $ref: '#/components/schemas/StreamDeltaEvent'
+      - $ref: '#/components/schemas/StreamEndEvent'
+      - $ref: '#/components/schemas/StreamErrorEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          start: '#/components/schemas/StreamStartEvent'
+          delta: '#/components/schemas/StreamDeltaEvent'
+          end: '#/components/schemas/StreamEndEvent'
+          error: '#/components/schemas/StreamErrorEvent'
+    StreamStartEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - start
+          type: string
+      required:
+      - type
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        locale:
+          type: string
+          maxLength: 64
+          pattern: ^[A-Za-z]{2,8}([-_][A-Za-z0-9]{1,8})*$
+        ttsRate:
+          type: number
+          format: double
+          maximum: 2.0
+          minimum: 0.5
+        autoSpeak:
+          type: boolean
+        dataDeletedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - autoSpeak
+      - createdAt
+      - dataDeletedAt
+      - email
+      - id
+      - locale
+      - ttsRate
+    ApiError:
+      type: object
+      properties:
+        code:
+          type: string
+          description: Stable identifier that clients translate.
+        detail:
+          type: string
+          description: Explanation for programmers.
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        retryAfterSeconds:
+          type: integer
+      required:
+      - code
+      - detail
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
+  responses:
+    Error:
+      description: The request failed.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/ApiError'
