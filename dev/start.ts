@@ -1,5 +1,6 @@
 import { DEVELOPMENT_API_PORT } from '../src/config/apiUrl';
 import { startStandInServers } from './servers';
+import { HUB_TOKEN_PREFIX } from './servers/hub/app';
 import { getDatabaseUrl, getStandInVariables, loadEnvironmentFile } from './stack/environment';
 import { getPorts } from './stack/ports';
 import { runUntilFirstExit } from './stack/processes';
@@ -19,6 +20,7 @@ console.log(`
   Server           http://localhost:${ports.api}
   Metro            http://localhost:8081
   LLM              ${process.env.LLM_BASE_URL ?? `http://127.0.0.1:${ports.llm}/v1 (fake)`}
+  Fake hub         http://127.0.0.1:${ports.hub} (token: ${HUB_TOKEN_PREFIX})
 
   Sign in with any e-mail address; its code is printed here. Ctrl-C stops everything.
 `);

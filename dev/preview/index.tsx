@@ -1,0 +1,43 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { TextInput } from 'react-native';
+
+import type { Adapters } from '../../src/adapters';
+import { nativeNetwork } from '../../src/adapters/network';
+import { App } from '../../src/App';
+import { createFakeAdapters } from '../adapters';
+import { PREVIEW_PORT_OFFSET } from '../stack/ports';
+import { browserConnectivity } from './adapters/connectivity';
+import { BrowserDateTimeField } from './adapters/dateTimeField';
+import { BrowserSandboxView } from './adapters/sandboxView';
+import { browserSecureStorage } from './adapters/secureStorage';
+import { NotificationBanner } from './overlays/NotificationBanner';
+
+const fakeAdapters = createFakeAdapters();
+const adapters: Adapters = {
+  ...fakeAdapters,
+  connectivity: browserConnectivity,
+  network: nativeNetwork,
+  secureStorage: browserSecureStorage,
+  DateTimeField: BrowserDateTimeField,
+  SandboxView: BrowserSandboxView,
+};
+
+const apiUrl = `http://${location.hostname}:${Number(location.port) - PREVIEW_PORT_OFFSET}`;
+
+// Playwright and the browser console control the fakes through this global.
+Object.assign(window, { fakeAdapters });
+
+// @gorhom/bottom-sheet calls this when an input blurs, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+function Preview(): ReactElement {
+  return (
+    <>
+      <App adapters={adapters} apiUrl={apiUrl} />
+      <NotificationBanner notifications={fakeAdapters.notifications} />
+    </>
+  );
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,33 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+
+import type { Adapters } from './src/adapters';
+import { nativeConnectivity } from './src/adapters/connectivity';
+import { NativeDateTimeField } from './src/adapters/dateTimeField';
+import { nativeDeviceCalendar } from './src/adapters/deviceCalendar';
+import { nativeNetwork } from './src/adapters/network';
+import { nativeNotifications } from './src/adapters/notifications';
+import { NativeSandboxView } from './src/adapters/sandboxView';
+import { nativeSecureStorage } from './src/adapters/secureStorage';
+import { nativeSystemSettings } from './src/adapters/systemSettings';
+import { App } from './src/App';
+import { resolveApiUrl } from './src/config/apiUrl';
+
+const adapters: Adapters = {
+  connectivity: nativeConnectivity,
+  deviceCalendar: nativeDeviceCalendar,
+  network: nativeNetwork,
+  notifications: nativeNotifications,
+  secureStorage: nativeSecureStorage,
+  systemSettings: nativeSystemSettings,
+  DateTimeField: NativeDateTimeField,
+  SandboxView: NativeSandboxView,
+};
+
+const apiUrl = resolveApiUrl({
+  configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+  metroHostUri: Constants.expoConfig?.hostUri,
+});
+
+registerRootComponent(() => createElement(App, { adapters, apiUrl }));

@@ -1,0 +1,23 @@
+import type { ConnectivityAdapter } from './connectivity';
+import type { DateTimeFieldAdapter } from './dateTimeField';
+import type { DeviceCalendarAdapter } from './deviceCalendar';
+import type { NetworkAdapter } from './network';
+import type { NotificationsAdapter } from './notifications';
+import type { PushGateway } from './pushGateway';
+import type { SandboxViewAdapter } from './sandboxView';
+import type { SecureStorageAdapter } from './secureStorage';
+import type { SystemSettingsAdapter } from './systemSettings';
+
+/** The phone's capabilities. An entry point passes native implementations or fakes to `App`. */
+export interface Adapters {
+  connectivity: ConnectivityAdapter;
+  deviceCalendar: DeviceCalendarAdapter;
+  network: NetworkAdapter;
+  notifications: NotificationsAdapter;
+  secureStorage: SecureStorageAdapter;
+  systemSettings: SystemSettingsAdapter;
+  /** There is no push vendor, so the phone entry point passes none. */
+  pushGateway?: PushGateway;
+  DateTimeField: DateTimeFieldAdapter;
+  SandboxView: SandboxViewAdapter;
+}
