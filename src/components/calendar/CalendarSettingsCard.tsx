@@ -1,0 +1,3 @@
+export function CalendarSettingsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoiceSettingsCard(): null {
+  return null;
+}
