@@ -332,6 +332,98 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /messages/{messageId}/action/cancel:
+    post:
+      operationId: cancelAction
+      description: Cancel a proposed action. In any other state the message is returned
+        unchanged.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/action/confirm:
+    post:
+      operationId: confirmAction
+      description: Run a proposed action. In any other state the message is returned
+        unchanged.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/action/result:
+    post:
+      operationId: reportActionResult
+      description: Record how a call ended on the phone. Any other action is returned
+        unchanged.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionResultRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /messages/{messageId}/stop:
     post:
       operationId: stopMessage
@@ -366,6 +458,98 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    Action:
+      oneOf:
+      - $ref: '#/components/schemas/SetReminderAction'
+      - $ref: '#/components/schemas/CreateEventAction'
+      - $ref: '#/components/schemas/CallContactAction'
+      - $ref: '#/components/schemas/DeviceCommandAction'
+      - $ref: '#/components/schemas/BuildAppAction'
+      - $ref: '#/components/schemas/EditAppAction'
+      discriminator:
+        propertyName: type
+        mapping:
+          set_reminder: '#/components/schemas/SetReminderAction'
+          create_event: '#/components/schemas/CreateEventAction'
+          call_contact: '#/components/schemas/CallContactAction'
+          device_command: '#/components/schemas/DeviceCommandAction'
+          build_app: '#/components/schemas/BuildAppAction'
+          edit_app: '#/components/schemas/EditAppAction'
+    ActionResultRequest:
+      type: object
+      properties:
+        error:
+          enum:
+          - contact_not_found
+          - dialer_unavailable
+          - null
+          type: string
+          nullable: true
+          description: Null when the dialer opened.
+      required:
+      - error
+    BuildAppAction:
+      type: object
+      description: A member of the `Action` union. Subclasses add `type` and `args`.
+      properties:
+        state:
+          enum:
+          - proposed
+          - confirmed
+          - done
+          - cancelled
+          - failed
+          type: string
+        error:
+          type: string
+          nullable: true
+          description: The error code of a failed action.
+        type:
+          enum:
+          - build_app
+          type: string
+        args:
+          type: object
+          additionalProperties: {}
+      required:
+      - args
+      - error
+      - state
+      - type
+    CallContactAction:
+      type: object
+      description: A member of the `Action` union. Subclasses add `type` and `args`.
+      properties:
+        state:
+          enum:
+          - proposed
+          - confirmed
+          - done
+          - cancelled
+          - failed
+          type: string
+        error:
+          type: string
+          nullable: true
+          description: The error code of a failed action.
+        type:
+          enum:
+          - call_contact
+          type: string
+        args:
+          $ref: '#/components/schemas/CallContactArgs'
+      required:
+      - args
+      - error
+      - state
+      - type
+    CallContactArgs:
+      type: object
+      properties:
+        contactName:
+          type: string
+      required:
+      - contactName
     CodeVerificationRequest:
       type: object
       properties:
@@ -386,6 +570,16 @@ components:
       required:
       - code
       - email
+    ConfirmActionRequest:
+      type: object
+      properties:
+        entityIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          description: The devices chosen from the candidates of a device command.
+          maxItems: 2000
     Conversation:
       type: object
       properties:
@@ -423,6 +617,173 @@ components:
           maxLength: 80
       required:
       - query
+    CreateEventAction:
+      type: object
+      description: A member of the `Action` union. Subclasses add `type` and `args`.
+      properties:
+        state:
+          enum:
+          - proposed
+          - confirmed
+          - done
+          - cancelled
+          - failed
+          type: string
+        error:
+          type: string
+          nullable: true
+          description: The error code of a failed action.
+        type:
+          enum:
+          - create_event
+          type: string
+        args:
+          $ref: '#/components/schemas/CreateEventArgs'
+      required:
+      - args
+      - error
+      - state
+      - type
+    CreateEventArgs:
+      type: object
+      properties:
+        operation:
+          enum:
+          - create
+          - update
+          - delete
+          type: string
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null until a new item is saved.
+        title:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        allDay:
+          type: boolean
+        timeZone:
+          type: string
+        recurrence:
+          type: object
+          nullable: true
+        alarmMinutesBefore:
+          type: integer
+          nullable: true
+        previous:
+          allOf:
+          - $ref: '#/components/schemas/EventValues'
+          nullable: true
+          description: Null for a new event.
+        overlaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverlappingEvent'
+      required:
+      - alarmMinutesBefore
+      - allDay
+      - end
+      - operation
+      - overlaps
+      - previous
+      - recurrence
+      - start
+      - targetId
+      - timeZone
+      - title
+    DeviceCommandAction:
+      type: object
+      description: A member of the `Action` union. Subclasses add `type` and `args`.
+      properties:
+        state:
+          enum:
+          - proposed
+          - confirmed
+          - done
+          - cancelled
+          - failed
+          type: string
+        error:
+          type: string
+          nullable: true
+          description: The error code of a failed action.
+        type:
+          enum:
+          - device_command
+          type: string
+        args:
+          type: object
+          additionalProperties: {}
+      required:
+      - args
+      - error
+      - state
+      - type
+    EditAppAction:
+      type: object
+      description: A member of the `Action` union. Subclasses add `type` and `args`.
+      properties:
+        state:
+          enum:
+          - proposed
+          - confirmed
+          - done
+          - cancelled
+          - failed
+          type: string
+        error:
+          type: string
+          nullable: true
+          description: The error code of a failed action.
+        type:
+          enum:
+          - edit_app
+          type: string
+        args:
+          type: object
+          additionalProperties: {}
+      required:
+      - args
+      - error
+      - state
+      - type
+    EventValues:
+      type: object
+      properties:
+        title:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        allDay:
+          type: boolean
+        timeZone:
+          type: string
+        recurrence:
+          type: object
+          nullable: true
+        alarmMinutesBefore:
+          type: integer
+          nullable: true
+      required:
+      - alarmMinutesBefore
+      - allDay
+      - end
+      - recurrence
+      - start
+      - timeZone
+      - title
     Message:
       type: object
       properties:
@@ -444,6 +805,8 @@ components:
           type: string
           readOnly: true
         action:
+          allOf:
+          - $ref: '#/components/schemas/Action'
           readOnly: true
           nullable: true
         status:
@@ -466,6 +829,17 @@ components:
       - id
       - role
       - status
+    OverlappingEvent:
+      type: object
+      properties:
+        title:
+          type: string
+        start:
+          type: string
+          format: date-time
+      required:
+      - start
+      - title
     PaginatedConversationList:
       type: object
       properties:
@@ -514,6 +888,30 @@ components:
           minimum: 0.5
         autoSpeak:
           type: boolean
+    ReminderValues:
+      type: object
+      properties:
+        text:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+        recurrence:
+          type: object
+          nullable: true
+        isAlarm:
+          type: boolean
+        done:
+          type: boolean
+      required:
+      - done
+      - dueAt
+      - isAlarm
+      - recurrence
+      - text
+      - timeZone
     ReplyRequest:
       type: object
       properties:
@@ -548,6 +946,76 @@ components:
       - inputMode
       - messageId
       - replyId
+      - timeZone
+    SetReminderAction:
+      type: object
+      description: A member of the `Action` union. Subclasses add `type` and `args`.
+      properties:
+        state:
+          enum:
+          - proposed
+          - confirmed
+          - done
+          - cancelled
+          - failed
+          type: string
+        error:
+          type: string
+          nullable: true
+          description: The error code of a failed action.
+        type:
+          enum:
+          - set_reminder
+          type: string
+        args:
+          $ref: '#/components/schemas/SetReminderArgs'
+      required:
+      - args
+      - error
+      - state
+      - type
+    SetReminderArgs:
+      type: object
+      properties:
+        operation:
+          enum:
+          - create
+          - update
+          - delete
+          type: string
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null until a new item is saved.
+        text:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+        recurrence:
+          type: object
+          nullable: true
+        isAlarm:
+          type: boolean
+        done:
+          type: boolean
+        previous:
+          allOf:
+          - $ref: '#/components/schemas/ReminderValues'
+          nullable: true
+          description: Null for a new reminder.
+      required:
+      - done
+      - dueAt
+      - isAlarm
+      - operation
+      - previous
+      - recurrence
+      - targetId
+      - text
       - timeZone
     SignInCodeRequest:
       type: object

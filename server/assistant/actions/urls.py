@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from assistant.actions import views
+
+urlpatterns = [
+    path("messages/<uuid:message_id>/action/confirm", views.ConfirmActionView.as_view()),
+    path("messages/<uuid:message_id>/action/cancel", views.CancelActionView.as_view()),
+    path("messages/<uuid:message_id>/action/result", views.ActionResultView.as_view()),
+]
