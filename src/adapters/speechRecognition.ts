@@ -3,10 +3,9 @@ import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { retainAudioSession } from './audioSession';
-import { toPermissionState } from './permissions';
 import {
   NativeRecognitionSession,
   type RecognitionListener,
@@ -14,6 +13,7 @@ import {
 } from './recognitionSession';
 import type { PermissionState } from '../types/permissions';
 import type { Recognizer } from '../types/speech';
+import { toPermissionState } from '../utils/permissions';
 import { findClosestLocale } from '../utils/speechLanguage';
 
 export interface RecognitionRequest {
@@ -31,6 +31,7 @@ export interface SpeechRecognitionAdapter {
 }
 
 const VOLUME_INTERVAL_MS = 100;
+const ANNOUNCEMENT_DURATION_MS = 1_500;
 
 // Native events carry no session id, so a session starts only after the previous one has ended.
 let sessionQueue = Promise.resolve();
@@ -84,6 +85,13 @@ function buildOptions(request: RecognitionRequest): ExpoSpeechRecognitionOptions
   };
 }
 
+// An open microphone would transcribe the screen reader's "Listening" announcement.
+async function waitForScreenReader(): Promise<void> {
+  if (await AccessibilityInfo.isScreenReaderEnabled()) {
+    await new Promise((resolve) => setTimeout(resolve, ANNOUNCEMENT_DURATION_MS));
+  }
+}
+
 export const nativeSpeechRecognition: SpeechRecognitionAdapter = {
   findRecognizer,
 
@@ -107,6 +115,7 @@ export const nativeSpeechRecognition: SpeechRecognitionAdapter = {
     const releaseAudioSession = retainAudioSession();
 
     sessionQueue = sessionQueue
+      .then(waitForScreenReader)
       .then(() => session.run(buildOptions(request)))
       .finally(releaseAudioSession);
     return session;

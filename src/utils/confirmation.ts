@@ -2,32 +2,37 @@ import { splitIntoWords } from './transcript';
 
 export type Confirmation = 'yes' | 'no' | 'other';
 
-// Each phrase is a regular expression over the output of splitIntoWords.
-const THAT_IS = '(?:thats|that is|its|it is|this is)';
+// Each phrase is a regular expression over the output of splitIntoWords. Of two phrases with the
+// same beginning, the longer one comes first.
+const SUBJECT = '(?:that|it|this|everything)';
+const SUBJECT_IS = `(?:${SUBJECT}(?:s| is| was|d be| would be| will be)|youre|you are)`;
+const SUBJECT_SEEMS = `(?:${SUBJECT} )?(?:all )?(?:sounds|looks|seems)`;
+const INTENSIFIER = '(?:absolutely|certainly|definitely|exactly|indeed|totally|very|just|all(?! right))';
+const APPROVAL = '(?:correct|right|true|good|great|perfect|fine|excellent|awesome|wonderful|nice)';
+const FOR_ME = '(?: (?:to|for|with|by) me)?';
 
-// "That's okay" and "I'm good" are absent because they often decline an offer.
+// "That's okay", "that's all right" and "I'm good" are absent because they often decline an offer.
 const AFFIRMATIVE_PHRASES = [
-  'yes|yeah|yea|yep|yup|uh huh|affirmative',
-  'ok|okay|alright|all right',
+  `(?:${SUBJECT_IS} |${SUBJECT_SEEMS} )?(?:${INTENSIFIER} )?${APPROVAL}${FOR_ME}`,
+  `(?:${SUBJECT} )?(?:works|(?:will|would) (?:work|do)|suits me)${FOR_ME}`,
+  `${SUBJECT_IS} (?:exactly )?(?:it|what i want|confirmed)`,
+  `(?:${SUBJECT_IS} a )?yes|yeah|yea|yep|yup|uh huh|affirmative|ok|okay|alright|all right`,
   'sure thing|for sure|sure|of course|certainly|definitely|absolutely|indeed|exactly',
-  `(?:${THAT_IS} )?(?:absolutely |exactly |very )?(?:correct|right|true|good|great|perfect|fine)`,
-  '(?:that |it )?(?:sounds|looks) (?:good|great|right|fine|perfect)(?: to me)?',
-  '(?:that|it) (?:works|will work|will do)(?: for me)?',
-  '(?:that would|that will|thatd) be (?:good|great|fine|perfect)',
-  '(?:youre|you are) (?:right|correct)|you got it',
-  '(?:i )?(?:confirm|agree)|confirmed|agreed',
-  'go ahead|go for it|(?:lets )?do (?:it|that)|please do|proceed',
+  '(?:i )?(?:confirm|agree)(?: it| that)?|confirmed|agreed|you got it|(?:id|i would) like that',
+  'go ahead(?: and)?|go for it|go on|(?:lets )?do (?:it|that)|please do|proceed',
 ];
 
 const NEGATIVE_PHRASES = [
-  'no way|no|nope|nah|negative',
-  '(?:absolutely|definitely|certainly|of course) not|not (?:right )?now',
+  `no way|(?:${SUBJECT_IS} a )?no|nope|nah|negative`,
+  `(?:${SUBJECT_IS} )?(?:${INTENSIFIER} )?(?:wrong|incorrect|false|not ${APPROVAL})`,
+  '(?:absolutely|definitely|certainly|of course) not|not now',
   '(?:cancel|forget)(?: it| that)?|never ?mind',
   '(?:dont|do not)(?: do it| do that)?',
-  `(?:${THAT_IS} )?(?:wrong|incorrect|false|not (?:right|correct|true))`,
 ];
 
-const NEUTRAL_PHRASES = ['please|thanks|thank you(?: very much| so much)?|oh|ah|um|uh|well'];
+const NEUTRAL_PHRASES = [
+  '(?:thanks|thank you)(?: very much| so much| a lot)?|please|oh|ah|um|uh|well',
+];
 
 /** True when `answer` has one of `phrases` and nothing else but neutral phrases. */
 function consistsOf(answer: string, phrases: string[]): boolean {

@@ -11,6 +11,8 @@ const MULTIPLICATION_SIGN = /(\d) ?\* ?(?=\d)/g;
 // Markup that is unbalanced, or not closed yet, reaches the text tokens. "C#" is not markup.
 const MARKUP_SYMBOL = /[*~`[\]]|\B#/g;
 const WORD_SEPARATOR = /[_|]/g;
+const TRAILING_LIST_MARKER = /\n *\d+\.$/;
+const OPEN_CODE_SPAN = /\B`[^`\s][^`\n]*$/;
 const SINGLE_WORD = /^[\p{L}\p{N}]+$/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
@@ -55,10 +57,10 @@ function extractSpokenLines(markdown: string): string[] {
     .split('\n');
 }
 
-/** Removes the tail whose meaning the next chunk can change: a partial word or list marker. */
+/** Removes the tail whose meaning the next chunk can change: a partial word, marker or code span. */
 function removeUnstableTail(markdown: string): string {
   const endIndex = Math.max(markdown.lastIndexOf(' '), markdown.lastIndexOf('\n'), 0);
-  return markdown.slice(0, endIndex).replace(/\n *\d+\.$/, '');
+  return markdown.slice(0, endIndex).replace(TRAILING_LIST_MARKER, '').replace(OPEN_CODE_SPAN, '');
 }
 
 /**
