@@ -31,7 +31,10 @@ async function replayEvents(...events) {
 async function startSession({ expectsShortAnswer = false } = {}) {
   const listener = { onTranscript: jest.fn(), onVolume: jest.fn(), onEnd: jest.fn() };
   const recognizer = { locale: 'en-US', isOnDevice: true };
-  const session = nativeSpeechRecognition.startSession({ recognizer, expectsShortAnswer }, listener);
+  const session = nativeSpeechRecognition.startSession(
+    { recognizer, expectsShortAnswer },
+    listener,
+  );
   await jest.advanceTimersByTimeAsync(0);
   return { session, ...listener };
 }

@@ -6,6 +6,7 @@ import {
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { retainAudioSession } from './audioSession';
+import { toPermissionState } from './permissionState';
 import {
   NativeRecognitionSession,
   type RecognitionListener,
@@ -13,7 +14,6 @@ import {
 } from './recognitionSession';
 import type { PermissionState } from '../types/permissions';
 import type { Recognizer } from '../types/speech';
-import { toPermissionState } from '../utils/permissions';
 import { findClosestLocale } from '../utils/speechLanguage';
 
 export interface RecognitionRequest {

@@ -25,12 +25,17 @@ it.each(['yes, but make it four', 'yes at 4', 'no, on Friday', 'okay and buy bre
   },
 );
 
-it.each(['not sure', 'yeah no', 'I guess', 'that’s okay', 'that’s all right', 'I’m good', 'Right?'])(
-  'does not confirm on the ambiguous answer "%s"',
-  (transcript) => {
-    expect(parseConfirmation(transcript)).toBe('other');
-  },
-);
+it.each([
+  'not sure',
+  'yeah no',
+  'I guess',
+  'that’s okay',
+  'that’s all right',
+  'I’m good',
+  'Right?',
+])('does not confirm on the ambiguous answer "%s"', (transcript) => {
+  expect(parseConfirmation(transcript)).toBe('other');
+});
 
 it.each(['yesterday', 'nobody', 'ensure'])('does not match inside the word "%s"', (transcript) => {
   expect(parseConfirmation(transcript)).toBe('other');

@@ -1,4 +1,4 @@
-import { splitIntoWords } from './transcript';
+import { splitIntoWords } from './words';
 
 export type Confirmation = 'yes' | 'no' | 'other';
 
@@ -7,19 +7,22 @@ export type Confirmation = 'yes' | 'no' | 'other';
 const SUBJECT = '(?:that|it|this|everything)';
 const SUBJECT_IS = `(?:${SUBJECT}(?:s| is| was|d be| would be| will be)|youre|you are)`;
 const SUBJECT_SEEMS = `(?:${SUBJECT} )?(?:all )?(?:sounds|looks|seems)`;
-const INTENSIFIER = '(?:absolutely|certainly|definitely|exactly|indeed|totally|very|just|all(?! right))';
+const INTENSIFIER =
+  '(?:absolutely|actually|certainly|definitely|exactly|indeed|really|totally|very|just|all(?! right))';
 const APPROVAL = '(?:correct|right|true|good|great|perfect|fine|excellent|awesome|wonderful|nice)';
 const FOR_ME = '(?: (?:to|for|with|by) me)?';
 
 // "That's okay", "that's all right" and "I'm good" are absent because they often decline an offer.
 const AFFIRMATIVE_PHRASES = [
-  `(?:${SUBJECT_IS} |${SUBJECT_SEEMS} )?(?:${INTENSIFIER} )?${APPROVAL}${FOR_ME}`,
-  `(?:${SUBJECT} )?(?:works|(?:will|would) (?:work|do)|suits me)${FOR_ME}`,
-  `${SUBJECT_IS} (?:exactly )?(?:it|what i want|confirmed)`,
-  `(?:${SUBJECT_IS} a )?yes|yeah|yea|yep|yup|uh huh|affirmative|ok|okay|alright|all right`,
+  `(?:${SUBJECT_IS} |${SUBJECT_SEEMS} )?(?:${INTENSIFIER} )?${APPROVAL}(?: idea)?${FOR_ME}`,
+  `(?:${SUBJECT} )?(?:works|(?:will|would) (?:work|do)|suits me|makes sense)${FOR_ME}`,
+  `${SUBJECT_SEEMS} like a (?:good )?plan|spot on`,
+  `${SUBJECT_IS} (?:exactly )?(?:it|the one|what i (?:want|meant)|confirmed)`,
+  `(?:${SUBJECT_IS} a |(?:my|the) answer is )?yes|yeah|yea|yep|yup|uh huh|affirmative|ok|okay|alright|all right`,
   'sure thing|for sure|sure|of course|certainly|definitely|absolutely|indeed|exactly',
-  '(?:i )?(?:confirm|agree)(?: it| that)?|confirmed|agreed|you got it|(?:id|i would) like that',
-  'go ahead(?: and)?|go for it|go on|(?:lets )?do (?:it|that)|please do|proceed',
+  '(?:i )?(?:confirm|agree|accept)(?: it| that)?|confirmed|agreed|accepted',
+  'you got it|(?:id|i would) like that',
+  'go ahead(?: and)?|go for it|go on|(?:lets )?do (?:it|that)|please do|proceed|continue',
 ];
 
 const NEGATIVE_PHRASES = [
@@ -32,6 +35,7 @@ const NEGATIVE_PHRASES = [
 
 const NEUTRAL_PHRASES = [
   '(?:thanks|thank you)(?: very much| so much| a lot)?|please|oh|ah|um|uh|well',
+  'i (?:think|believe)(?: so)?',
 ];
 
 /** True when `answer` has one of `phrases` and nothing else but neutral phrases. */

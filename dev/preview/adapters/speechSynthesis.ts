@@ -1,5 +1,8 @@
 import type { Utterance } from '../../../src/adapters/speechSynthesis';
-import { createFakeSpeechSynthesis, type FakeSpeechSynthesis } from '../../adapters/speechSynthesis';
+import {
+  createFakeSpeechSynthesis,
+  type FakeSpeechSynthesis,
+} from '../../adapters/speechSynthesis';
 
 // Keeps the speaking state visible in a browser that has no voice installed.
 const SILENT_PLAYBACK_MS = 600;

@@ -30,7 +30,9 @@ export function TypedSpeechOverlay({
       aria-label="Preview microphone"
       autoFocus
       onChangeText={handleChangeText}
-      onSubmitEditing={({ nativeEvent }) => speechRecognition.emitUtterance(nativeEvent.text.trim())}
+      onSubmitEditing={({ nativeEvent }) =>
+        speechRecognition.emitUtterance(nativeEvent.text.trim())
+      }
       placeholder="Type what you’d say, then Enter"
       placeholderTextColor="#C8C8C8"
       style={styles.input}
