@@ -70,6 +70,11 @@ const config: ExpoConfig = {
       {
         microphonePermission: 'Sayso listens while you use Talk Mode or dictate a message.',
         speechRecognitionPermission: 'Sayso turns what you say into a message.',
+        androidSpeechServicePackages: [
+          'com.google.android.as',
+          'com.google.android.googlequicksearchbox',
+          'com.google.android.tts',
+        ],
       },
     ],
     'expo-localization',

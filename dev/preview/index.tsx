@@ -11,9 +11,11 @@ import { browserConnectivity } from './adapters/connectivity';
 import { BrowserDateTimeField } from './adapters/dateTimeField';
 import { BrowserSandboxView } from './adapters/sandboxView';
 import { browserSecureStorage } from './adapters/secureStorage';
+import { createBrowserSpeechSynthesis } from './adapters/speechSynthesis';
 import { NotificationBanner } from './overlays/NotificationBanner';
+import { TypedSpeechOverlay } from './overlays/TypedSpeechOverlay';
 
-const fakeAdapters = createFakeAdapters();
+const fakeAdapters = { ...createFakeAdapters(), speechSynthesis: createBrowserSpeechSynthesis() };
 const adapters: Adapters = {
   ...fakeAdapters,
   connectivity: browserConnectivity,
@@ -36,6 +38,7 @@ function Preview(): ReactElement {
     <>
       <App adapters={adapters} apiUrl={apiUrl} />
       <NotificationBanner notifications={fakeAdapters.notifications} />
+      <TypedSpeechOverlay speechRecognition={fakeAdapters.speechRecognition} />
     </>
   );
 }
