@@ -1,7 +1,10 @@
 import pytest
+from asgiref.sync import async_to_sync
 from rest_framework.test import APIClient
 
-from accounts.tests.factories import UserFactory, create_api_client
+from accounts.tests.factories import UserFactory, create_api_client, create_auth_headers
+from assistant.tests.streams import build_reply_body, fetch_reply_events
+from llm.tests.fake_llm import FakeLlm
 
 
 @pytest.fixture(autouse=True)
@@ -39,3 +42,21 @@ def published_changes(transactional_db, monkeypatch):
 
     monkeypatch.setattr("core.changes.send_change", record_change)
     return changes
+
+
+@pytest.fixture
+def fake_llm(settings):
+    with FakeLlm() as server:
+        settings.LLM_BASE_URL = server.base_url
+        yield server
+
+
+@pytest.fixture
+def send_message(transactional_db, fake_llm, user):
+    """Return a function that posts to /assistant/stream as `user` and returns every event."""
+    headers = create_auth_headers(user)
+
+    def post_message(*args, **overrides):
+        return async_to_sync(fetch_reply_events)(build_reply_body(*args, **overrides), headers)
+
+    return post_message

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
@@ -40,8 +41,16 @@ class Change:
 
 def publish_change(*, user_id: UUID, resource: Resource, resource_id: UUID | None = None) -> None:
     """Send an invalidation once the current transaction commits."""
-    change = Change(user_id, resource, resource_id)
-    transaction.on_commit(lambda: async_to_sync(send_change)(change))
+    publish_changes([Change(user_id, resource, resource_id)])
+
+
+def publish_changes(changes: Sequence[Change]) -> None:
+    transaction.on_commit(lambda: async_to_sync(send_changes)(changes))
+
+
+async def send_changes(changes: Sequence[Change]) -> None:
+    for change in changes:
+        await send_change(change)
 
 
 async def send_change(change: Change) -> None:

@@ -1,4 +1,20 @@
+from collections.abc import Callable
+from typing import ParamSpec, TypeVar
+
+from channels.db import DatabaseSyncToAsync
 from django.db import connection
+
+P = ParamSpec("P")
+R = TypeVar("R")
+
+
+async def run_in_database_thread(function: Callable[P, R], *args: P.args, **kwargs: P.kwargs) -> R:
+    """Call `function` from a task that belongs to no request, and release its connection.
+
+    The ORM's async methods leak a pooled connection there, since only a request's end closes it.
+    """
+    result: R = await DatabaseSyncToAsync(function, thread_sensitive=False)(*args, **kwargs)
+    return result
 
 
 def release_connection() -> None:

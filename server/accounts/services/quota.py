@@ -15,25 +15,27 @@ from accounts.services.users import lock_user
 QUOTA_WINDOW = timedelta(hours=1)
 
 
+@transaction.atomic
 def consume_quota(*, user_id: UUID) -> None:
+    consume_locked_quota(locked_user=lock_user(user_id=user_id))
+
+
+def consume_locked_quota(*, locked_user: User) -> None:
+    """Count one request for a user that `lock_user` returned in the current transaction."""
+    now = timezone.now()
+    if locked_user.quota_resets_at is None or locked_user.quota_resets_at <= now:
+        locked_user.quota_resets_at = now + QUOTA_WINDOW
+        locked_user.quota_used_count = 0
+
     limit = settings.ASSISTANT_REQUESTS_PER_HOUR
+    if locked_user.quota_used_count >= limit:
+        raise QuotaExceededError(
+            f"limit of {limit} assistant requests per hour is reached",
+            retry_after_seconds=(locked_user.quota_resets_at - now).total_seconds(),
+        )
 
-    with transaction.atomic(savepoint=False):
-        user = lock_user(user_id=user_id)
-        now = timezone.now()
-        if user.quota_resets_at is None or user.quota_resets_at <= now:
-            user.quota_resets_at = now + QUOTA_WINDOW
-            user.quota_used_count = 0
-
-        if user.quota_used_count < limit:
-            user.quota_used_count += 1
-            user.save(update_fields=["quota_resets_at", "quota_used_count"])
-            return
-
-    raise QuotaExceededError(
-        f"limit of {limit} assistant requests per hour is reached",
-        retry_after_seconds=(user.quota_resets_at - now).total_seconds(),
-    )
+    locked_user.quota_used_count += 1
+    locked_user.save(update_fields=["quota_resets_at", "quota_used_count"])
 
 
 def refund_quota(*, user_id: UUID, consumed_at: datetime) -> None:

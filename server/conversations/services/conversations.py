@@ -4,7 +4,7 @@ from django.db import transaction
 
 from accounts.services.users import lock_user
 from conversations.models import Conversation
-from core.changes import Resource, publish_change
+from core.changes import Change, Resource, publish_change, publish_changes
 
 
 def rename_conversation(*, conversation: Conversation, title: str) -> Conversation:
@@ -23,6 +23,12 @@ def delete_conversation(*, conversation: Conversation) -> None:
 
 
 def publish_message_changes(*, user_id: UUID, conversation_id: UUID) -> None:
-    """Invalidate the messages, and the conversation list that previews the last of them."""
-    publish_change(user_id=user_id, resource=Resource.MESSAGES, resource_id=conversation_id)
-    publish_change(user_id=user_id, resource=Resource.CONVERSATIONS)
+    publish_changes(list_message_changes(user_id=user_id, conversation_id=conversation_id))
+
+
+def list_message_changes(*, user_id: UUID, conversation_id: UUID) -> list[Change]:
+    """A changed message also invalidates the conversation list, which previews it."""
+    return [
+        Change(user_id, Resource.MESSAGES, conversation_id),
+        Change(user_id, Resource.CONVERSATIONS),
+    ]

@@ -3,7 +3,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
 from django.utils import timezone
 
 from accounts.services.quota import refund_quota
@@ -26,7 +25,6 @@ def stop_reply(*, user_id: UUID, reply: Message, content: str) -> None:
     _end_reply(user_id, reply, status=MessageStatus.STOPPED, content=content)
 
 
-@transaction.atomic
 def fail_reply(*, user_id: UUID, reply: Message, content: str) -> None:
     if _end_reply(user_id, reply, status=MessageStatus.FAILED, content=content):
         refund_quota(user_id=user_id, consumed_at=reply.created_at)

@@ -1,0 +1,28 @@
+"""Encodes the server-sent events that `assistant.serializers` describes."""
+
+import json
+
+from conversations.models import Message
+from conversations.serializers import MessageSerializer
+
+KEEP_ALIVE_COMMENT = b":\n\n"
+
+
+def encode_start_event() -> bytes:
+    return _encode_event({"type": "start"})
+
+
+def encode_delta_event(text: str) -> bytes:
+    return _encode_event({"type": "delta", "text": text})
+
+
+def encode_end_event(reply: Message) -> bytes:
+    return _encode_event({"type": "end", "message": MessageSerializer(reply).data})
+
+
+def encode_error_event(code: str) -> bytes:
+    return _encode_event({"type": "error", "code": code})
+
+
+def _encode_event(event: dict[str, object]) -> bytes:
+    return f"data: {json.dumps(event)}\n\n".encode()

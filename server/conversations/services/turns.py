@@ -1,0 +1,120 @@
+"""A turn is one user message and the assistant's reply to it."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import IntegrityError, transaction
+from django.utils import timezone
+
+from accounts.models import User
+from accounts.services.quota import consume_locked_quota
+from accounts.services.users import lock_user
+from conversations.actions import was_confirmed
+from conversations.errors import ReplyNotReplaceableError
+from conversations.models import (
+    MAX_TITLE_LENGTH,
+    Conversation,
+    Message,
+    MessageRole,
+    MessageStatus,
+)
+from conversations.selectors import filter_own_messages, list_messages, lock_message
+from core.errors import ConflictError
+
+MAX_HISTORY_MESSAGE_COUNT = 20
+
+
+@dataclass(frozen=True, kw_only=True)
+class TurnRequest:
+    conversation_id: UUID
+    message_id: UUID
+    reply_id: UUID
+    content: str
+
+
+@dataclass(frozen=True)
+class Turn:
+    """`history` runs from oldest to newest and ends with the message that `reply` answers."""
+
+    history: list[Message]
+    reply: Message
+
+
+@dataclass(frozen=True)
+class RepeatedTurn:
+    reply: Message
+
+
+@transaction.atomic
+def start_turn(*, user: User, request: TurnRequest) -> Turn | RepeatedTurn:
+    """Store the user's message and an empty streaming reply, once per `reply_id`."""
+    locked_user = lock_user(user_id=user.id)
+    stored_messages = (
+        filter_own_messages(user=user)
+        .filter(conversation_id=request.conversation_id)
+        .in_bulk([request.message_id, request.reply_id])
+    )
+    if request.reply_id in stored_messages:
+        return RepeatedTurn(stored_messages[request.reply_id])
+
+    consume_locked_quota(locked_user=locked_user)
+    try:
+        _touch_or_create_conversation(user=user, request=request)
+        if request.message_id in stored_messages:
+            return _replace_reply(user=user, request=request)
+        return _append_turn(request)
+    except IntegrityError as error:
+        raise ConflictError("conversationId, messageId or replyId is already in use") from error
+
+
+def _touch_or_create_conversation(*, user: User, request: TurnRequest) -> None:
+    conversations = Conversation.objects.filter(id=request.conversation_id, user=user)
+    if not conversations.update(updated_at=timezone.now()):
+        title = " ".join(request.content.split())[:MAX_TITLE_LENGTH]
+        Conversation.objects.create(id=request.conversation_id, user=user, title=title)
+
+
+def _append_turn(request: TurnRequest) -> Turn:
+    history = _load_history(request.conversation_id)
+    message = Message(
+        id=request.message_id,
+        conversation_id=request.conversation_id,
+        sequence_number=history[-1].sequence_number + 1 if history else 0,
+        role=MessageRole.USER,
+        content=request.content,
+        status=MessageStatus.DONE,
+    )
+    reply = _build_reply(message=message, reply_id=request.reply_id)
+
+    Message.objects.bulk_create([message, reply])
+    return Turn([*history, message], reply)
+
+
+def _replace_reply(*, user: User, request: TurnRequest) -> Turn:
+    *history, last_message = _load_history(request.conversation_id)
+    if not history or history[-1].id != request.message_id:
+        raise ReplyNotReplaceableError(f"message {request.message_id} is not the last user message")
+
+    previous_reply = lock_message(user=user, message_id=last_message.id)
+    if previous_reply.action and was_confirmed(previous_reply.action):
+        raise ReplyNotReplaceableError(f"action of reply {previous_reply.id} was confirmed")
+
+    previous_reply.delete()
+    reply = _build_reply(message=history[-1], reply_id=request.reply_id)
+    reply.save(force_insert=True)
+    return Turn(history, reply)
+
+
+def _load_history(conversation_id: UUID) -> list[Message]:
+    messages = list_messages(conversation_id=conversation_id)[:MAX_HISTORY_MESSAGE_COUNT]
+    return list(messages)[::-1]
+
+
+def _build_reply(*, message: Message, reply_id: UUID) -> Message:
+    return Message(
+        id=reply_id,
+        conversation_id=message.conversation_id,
+        sequence_number=message.sequence_number + 1,
+        role=MessageRole.ASSISTANT,
+        status=MessageStatus.STREAMING,
+    )
