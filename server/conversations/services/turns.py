@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
+from django.http import Http404
 from django.utils import timezone
 
 from accounts.models import User
@@ -58,20 +59,25 @@ def start_turn(*, user: User, request: TurnRequest) -> Turn | RepeatedTurn:
         return RepeatedTurn(stored_messages[request.reply_id])
 
     consume_locked_quota(locked_user=locked_user)
+    _touch_or_create_conversation(user=user, request=request)
     try:
-        _touch_or_create_conversation(user=user, request=request)
         if request.message_id in stored_messages:
             return _replace_reply(user=user, request=request)
         return _append_turn(request)
     except IntegrityError as error:
-        raise ConflictError("conversationId, messageId or replyId is already in use") from error
+        raise ConflictError("messageId or replyId is in use in another conversation") from error
 
 
 def _touch_or_create_conversation(*, user: User, request: TurnRequest) -> None:
     conversations = Conversation.objects.filter(id=request.conversation_id, user=user)
-    if not conversations.update(updated_at=timezone.now()):
-        title = " ".join(request.content.split())[:MAX_TITLE_LENGTH]
+    if conversations.update(updated_at=timezone.now()):
+        return
+
+    title = " ".join(request.content.split())[:MAX_TITLE_LENGTH]
+    try:
         Conversation.objects.create(id=request.conversation_id, user=user, title=title)
+    except IntegrityError as error:
+        raise Http404(f"user has no conversation {request.conversation_id}") from error
 
 
 def _append_turn(request: TurnRequest) -> Turn:

@@ -1,0 +1,5 @@
+from assistant.types import RequestContext
+
+
+def describe_apps(context: RequestContext) -> str:
+    return ""

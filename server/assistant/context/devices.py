@@ -1,0 +1,5 @@
+from assistant.types import RequestContext
+
+
+def describe_devices(context: RequestContext, *, text: str) -> str:
+    return ""

@@ -1,0 +1,5 @@
+from assistant.types import RequestContext
+
+
+def describe_schedule(context: RequestContext) -> str:
+    return ""
