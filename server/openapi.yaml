@@ -267,6 +267,128 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /home/command:
+    post:
+      operationId: sendDeviceCommand
+      description: Run a command and return each device's outcome, as read back from
+        the hub.
+      tags:
+      - home
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceCommandRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DeviceCommandResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /home/devices:
+    get:
+      operationId: listDevices
+      description: Return the stored devices without calling the hub.
+      tags:
+      - home
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /home/devices/refresh:
+    post:
+      operationId: refreshDevices
+      description: Fetch the devices from the hub, store them and return them.
+      tags:
+      - home
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /home/link:
+    get:
+      operationId: getHomeLink
+      tags:
+      - home
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HomeLinkLookup'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: linkHub
+      description: Test the address and token by fetching the devices. Nothing is
+        saved when that fails.
+      tags:
+      - home
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HubCredentialsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HomeLink'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unlinkHub
+      tags:
+      - home
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: getMe
@@ -698,6 +820,51 @@ components:
       - targetId
       - timeZone
       - title
+    Device:
+      type: object
+      properties:
+        entityId:
+          type: string
+        name:
+          type: string
+        domain:
+          enum:
+          - light
+          - switch
+          - fan
+          - cover
+          - other
+          type: string
+        area:
+          type: string
+          nullable: true
+        state:
+          type: string
+        brightness:
+          type: integer
+          maximum: 255
+          minimum: 0
+          nullable: true
+        isDimmable:
+          type: boolean
+          nullable: true
+          description: Null until the hub reveals it.
+        isEntrance:
+          type: boolean
+          description: A garage door, door or gate, or a group that has one.
+        unit:
+          type: string
+          nullable: true
+      required:
+      - area
+      - brightness
+      - domain
+      - entityId
+      - isDimmable
+      - isEntrance
+      - name
+      - state
+      - unit
     DeviceCommandAction:
       type: object
       description: A member of the `Action` union. Subclasses add `type` and `args`.
@@ -726,6 +893,65 @@ components:
       - error
       - state
       - type
+    DeviceCommandRequest:
+      type: object
+      description: One command for one or more devices.
+      properties:
+        command:
+          enum:
+          - turn_on
+          - turn_off
+          - set_brightness
+          - open
+          - close
+          type: string
+          description: 'open and close are for covers: blinds, curtains, doors.'
+        brightness:
+          type: integer
+          maximum: 255
+          minimum: 0
+          nullable: true
+          description: Required with set_brightness. 0 to 255, so 50% is 128 and 100%
+            is 255.
+        entityIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 255
+          maxItems: 1000
+          minItems: 1
+      required:
+      - command
+      - entityIds
+    DeviceCommandResult:
+      type: object
+      properties:
+        device:
+          $ref: '#/components/schemas/Device'
+        outcome:
+          enum:
+          - done
+          - unavailable
+          - unchanged
+          - refused
+          type: string
+      required:
+      - device
+      - outcome
+    DeviceList:
+      type: object
+      properties:
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - devices
+      - updatedAt
     EditAppAction:
       type: object
       description: A member of the `Action` union. Subclasses add `type` and `args`.
@@ -784,6 +1010,51 @@ components:
       - start
       - timeZone
       - title
+    HomeLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        baseUrl:
+          type: string
+        status:
+          enum:
+          - ok
+          - unreachable
+          - unauthorized
+          type: string
+        lastCheckedAt:
+          type: string
+          format: date-time
+      required:
+      - baseUrl
+      - id
+      - lastCheckedAt
+      - status
+    HomeLinkLookup:
+      type: object
+      properties:
+        link:
+          allOf:
+          - $ref: '#/components/schemas/HomeLink'
+          nullable: true
+      required:
+      - link
+    HubCredentialsRequest:
+      type: object
+      properties:
+        baseUrl:
+          type: string
+          minLength: 1
+          maxLength: 2048
+        token:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - baseUrl
+      - token
     Message:
       type: object
       properties:
