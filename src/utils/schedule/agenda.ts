@@ -1,0 +1,123 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { isOccurrenceDone } from './completion';
+import { getFirstStart, getSeries, iterateOccurrences } from './occurrences';
+import { findLatestStart } from './recurrence';
+import type { Occurrence, ScheduleItem } from '../../types/schedule';
+import { getDayStart, toInstant, toWallClock } from '../wallClock';
+
+const AGENDA_DAY_COUNT = 30;
+
+export interface AgendaEntry extends Occurrence {
+  /** Which of the occurrence's `dayCount` days this entry shows, counted from 1. */
+  dayNumber: number;
+  dayCount: number;
+  /** Ticking this entry would also silence an earlier occurrence that is still to come. */
+  isTickDisabled: boolean;
+}
+
+interface AgendaDay {
+  /** Local midnight, in epoch milliseconds. */
+  start: number;
+  entries: AgendaEntry[];
+}
+
+/** Every item appears in at least one of these. */
+export interface Agenda {
+  overdue: AgendaEntry[];
+  days: AgendaDay[];
+  later: AgendaEntry[];
+  past: AgendaEntry[];
+}
+
+interface AgendaOptions {
+  now: number;
+  timeZone: string;
+}
+
+function createEntry(item: ScheduleItem, start: number): AgendaEntry {
+  return { item, start, end: start, dayNumber: 1, dayCount: 1, isTickDisabled: false };
+}
+
+function getDayIndex(instant: number, { now, timeZone }: AgendaOptions): number {
+  const today = getDayStart(toWallClock(now, timeZone));
+  return (getDayStart(toWallClock(instant, timeZone)) - today) / millisecondsInDay;
+}
+
+/** A series is overdue for its latest occurrence only, and a repeating alarm never is. */
+function findOverdueStart(item: ScheduleItem, now: number): number | undefined {
+  if (item.kind === 'event' || (item.isAlarm && item.recurrence)) {
+    return undefined;
+  }
+
+  const start = findLatestStart(getSeries(item), now);
+  return start === undefined || isOccurrenceDone(item, start) ? undefined : start;
+}
+
+function addToDays(
+  days: AgendaDay[],
+  occurrence: Occurrence,
+  isTickDisabled: boolean,
+  options: AgendaOptions,
+): void {
+  const { item, start, end } = occurrence;
+  const firstIndex = getDayIndex(start, options);
+  const lastIndex = end > start ? getDayIndex(end - 1, options) : firstIndex;
+  const dayCount = lastIndex - firstIndex + 1;
+
+  for (let index = Math.max(firstIndex, 0); index <= lastIndex && index < days.length; index += 1) {
+    const dayNumber = index - firstIndex + 1;
+    days[index]?.entries.push({ item, start, end, dayNumber, dayCount, isTickDisabled });
+  }
+}
+
+function addItem(agenda: Agenda, item: ScheduleItem, options: AgendaOptions): void {
+  const { now, timeZone } = options;
+  const today = getDayStart(toWallClock(now, timeZone));
+  const rangeEnd = toInstant(today + AGENDA_DAY_COUNT * millisecondsInDay, timeZone);
+
+  const overdueStart = findOverdueStart(item, now);
+  if (overdueStart !== undefined) {
+    agenda.overdue.push(createEntry(item, overdueStart));
+  }
+
+  let isListed = overdueStart !== undefined;
+  let hasUpcomingOccurrence = false;
+  for (const occurrence of iterateOccurrences(item, toInstant(today, timeZone), timeZone)) {
+    const { start } = occurrence;
+    if (start >= rangeEnd) {
+      if (!isListed) {
+        agenda.later.push(createEntry(item, start));
+      }
+      return;
+    }
+    if (start !== overdueStart) {
+      addToDays(agenda.days, occurrence, hasUpcomingOccurrence, options);
+    }
+    isListed = true;
+    hasUpcomingOccurrence ||= start > now && !isOccurrenceDone(item, start);
+  }
+
+  if (!isListed) {
+    agenda.past.push(createEntry(item, getFirstStart(item, timeZone)));
+  }
+}
+
+export function buildAgenda(items: ScheduleItem[], options: AgendaOptions): Agenda {
+  const today = getDayStart(toWallClock(options.now, options.timeZone));
+  const days = Array.from({ length: AGENDA_DAY_COUNT }, (_, index) => ({
+    start: toInstant(today + index * millisecondsInDay, options.timeZone),
+    entries: [],
+  }));
+  const agenda: Agenda = { overdue: [], days, later: [], past: [] };
+
+  for (const item of items) {
+    addItem(agenda, item, options);
+  }
+
+  for (const entries of [agenda.overdue, agenda.later, ...agenda.days.map((day) => day.entries)]) {
+    entries.sort((first, second) => first.start - second.start);
+  }
+  agenda.past.sort((first, second) => second.start - first.start);
+  return agenda;
+}
