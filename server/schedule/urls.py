@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from schedule import views
+
+urlpatterns = [
+    path("events", views.EventListView.as_view()),
+    path("events/<uuid:event_id>", views.EventView.as_view()),
+    path("reminders", views.ReminderListView.as_view()),
+    path("reminders/<uuid:reminder_id>", views.ReminderView.as_view()),
+]
