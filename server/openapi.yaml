@@ -255,6 +255,111 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /events:
+    get:
+      operationId: listEvents
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEventList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createEvent
+      description: Create an event. The same id again returns the stored event.
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEventRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /events/{eventId}:
+    patch:
+      operationId: updateEvent
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteEvent
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /health:
     get:
       operationId: getHealth
@@ -574,6 +679,111 @@ paths:
               schema:
                 $ref: '#/components/schemas/Message'
           description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /reminders:
+    get:
+      operationId: listReminders
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - reminders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReminderList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createReminder
+      description: Create a reminder. The same id again returns the stored reminder.
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReminderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /reminders/{reminderId}:
+    patch:
+      operationId: updateReminder
+      parameters:
+      - in: path
+        name: reminderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReminderFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteReminder
+      parameters:
+      - in: path
+        name: reminderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reminders
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/Error'
         5XX:
@@ -980,6 +1190,52 @@ components:
       - error
       - state
       - type
+    Event:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          description: The zone in which occurrences keep their clock time.
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
+        snoozedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        start:
+          type: string
+          format: date-time
+          description: For an all-day event, 00:00 UTC of its first date.
+        end:
+          type: string
+          format: date-time
+          nullable: true
+          description: For an all-day event, 00:00 UTC of its last date.
+        allDay:
+          type: boolean
+        alarmMinutesBefore:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
+        id:
+          type: string
+          format: uuid
+      required:
+      - alarmMinutesBefore
+      - allDay
+      - end
+      - id
+      - recurrence
+      - snoozedUntil
+      - start
+      - timeZone
+      - title
     EventValues:
       type: object
       properties:
@@ -1100,6 +1356,87 @@ components:
       - id
       - role
       - status
+    NewEventRequest:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          description: The zone in which occurrences keep their clock time.
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
+        snoozedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        start:
+          type: string
+          format: date-time
+          description: For an all-day event, 00:00 UTC of its first date.
+        end:
+          type: string
+          format: date-time
+          nullable: true
+          description: For an all-day event, 00:00 UTC of its last date.
+        allDay:
+          type: boolean
+        alarmMinutesBefore:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - start
+      - title
+    NewReminderRequest:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          description: The zone in which occurrences keep their clock time.
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
+        snoozedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        dueAt:
+          type: string
+          format: date-time
+        isAlarm:
+          type: boolean
+        done:
+          type: boolean
+          description: Ignored in a series.
+        completedThrough:
+          type: string
+          format: date-time
+          nullable: true
+          description: In a series, occurrences at or before this instant are ticked.
+        id:
+          type: string
+          format: uuid
+      required:
+      - dueAt
+      - id
+      - text
     OverlappingEvent:
       type: object
       properties:
@@ -1124,6 +1461,19 @@ components:
       required:
       - results
       - next
+    PaginatedEventList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
     PaginatedMessageList:
       type: object
       properties:
@@ -1137,6 +1487,19 @@ components:
       required:
       - results
       - next
+    PaginatedReminderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reminder'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
     PatchedConversationRequest:
       type: object
       properties:
@@ -1144,6 +1507,73 @@ components:
           type: string
           minLength: 1
           maxLength: 80
+    PatchedEventFieldsRequest:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          description: The zone in which occurrences keep their clock time.
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
+        snoozedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        start:
+          type: string
+          format: date-time
+          description: For an all-day event, 00:00 UTC of its first date.
+        end:
+          type: string
+          format: date-time
+          nullable: true
+          description: For an all-day event, 00:00 UTC of its last date.
+        allDay:
+          type: boolean
+        alarmMinutesBefore:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
+    PatchedReminderFieldsRequest:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          description: The zone in which occurrences keep their clock time.
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
+        snoozedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        dueAt:
+          type: string
+          format: date-time
+        isAlarm:
+          type: boolean
+        done:
+          type: boolean
+          description: Ignored in a series.
+        completedThrough:
+          type: string
+          format: date-time
+          nullable: true
+          description: In a series, occurrences at or before this instant are ticked.
     PatchedUserRequest:
       type: object
       properties:
@@ -1159,6 +1589,103 @@ components:
           minimum: 0.5
         autoSpeak:
           type: boolean
+    Recurrence:
+      type: object
+      properties:
+        frequency:
+          enum:
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: Weekly only, and required there. Monday is 1 and Sunday is
+            7.
+          maxItems: 7
+          minItems: 1
+        monthDay:
+          type: integer
+          maximum: 31
+          minimum: 1
+          description: Monthly only. Defaults to the day of the first start.
+      required:
+      - frequency
+    RecurrenceRequest:
+      type: object
+      properties:
+        frequency:
+          enum:
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: Weekly only, and required there. Monday is 1 and Sunday is
+            7.
+          maxItems: 7
+          minItems: 1
+        monthDay:
+          type: integer
+          maximum: 31
+          minimum: 1
+          description: Monthly only. Defaults to the day of the first start.
+      required:
+      - frequency
+    Reminder:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          description: The zone in which occurrences keep their clock time.
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
+        snoozedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        text:
+          type: string
+          maxLength: 200
+        dueAt:
+          type: string
+          format: date-time
+        isAlarm:
+          type: boolean
+        done:
+          type: boolean
+          description: Ignored in a series.
+        completedThrough:
+          type: string
+          format: date-time
+          nullable: true
+          description: In a series, occurrences at or before this instant are ticked.
+        id:
+          type: string
+          format: uuid
+      required:
+      - completedThrough
+      - done
+      - dueAt
+      - id
+      - isAlarm
+      - recurrence
+      - snoozedUntil
+      - text
+      - timeZone
     ReminderValues:
       type: object
       properties:
