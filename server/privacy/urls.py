@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from privacy import views
+
+urlpatterns = [
+    path("exports", views.ExportListView.as_view()),
+    path("exports/<uuid:export_id>", views.ExportView.as_view()),
+    path("exports/<uuid:export_id>/file", views.ExportFileView.as_view()),
+    path("me/data", views.UserDataView.as_view()),
+    path("me/account", views.AccountView.as_view()),
+]
