@@ -47,6 +47,126 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /auth/passkeys:
+    get:
+      operationId: listPasskeys
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Passkey'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: registerPasskey
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyRegistrationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/passkeys/{passkeyId}:
+    delete:
+      operationId: deletePasskey
+      parameters:
+      - in: path
+        name: passkeyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/passkeys/registration-options:
+    post:
+      operationId: createPasskeyRegistrationOptions
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyRegistrationOptions'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/passkeys/sign-in-options:
+    post:
+      operationId: createPasskeySignInOptions
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeySignInOptions'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/passkeys/verify:
+    post:
+      operationId: verifyPasskey
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyAssertionRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /auth/sign-out:
     post:
       operationId: signOut
@@ -360,6 +480,75 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /exports:
+    post:
+      operationId: createExport
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataExport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /exports/{exportId}:
+    get:
+      operationId: getExport
+      parameters:
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataExport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /exports/{exportId}/file:
+    get:
+      operationId: downloadExport
+      parameters:
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /health:
     get:
       operationId: getHealth
@@ -521,6 +710,38 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedUserRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /me/account:
+    delete:
+      operationId: deleteAccount
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /me/data:
+    delete:
+      operationId: deleteAllData
+      tags:
+      - me
       security:
       - tokenAuth: []
       responses:
@@ -820,6 +1041,60 @@ components:
           description: Null when the dialer opened.
       required:
       - error
+    AssertionResponseRequest:
+      type: object
+      properties:
+        clientDataJSON:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        authenticatorData:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        signature:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        userHandle:
+          type: string
+          minLength: 1
+          maxLength: 16384
+      required:
+      - authenticatorData
+      - clientDataJSON
+      - signature
+    AttestationResponseRequest:
+      type: object
+      properties:
+        clientDataJSON:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        attestationObject:
+          type: string
+          minLength: 1
+          maxLength: 16384
+      required:
+      - attestationObject
+      - clientDataJSON
+    AuthenticatorSelection:
+      type: object
+      properties:
+        residentKey:
+          enum:
+          - required
+          type: string
+        requireResidentKey:
+          type: boolean
+        userVerification:
+          enum:
+          - required
+          type: string
+      required:
+      - requireResidentKey
+      - residentKey
+      - userVerification
     BuildAppAction:
       type: object
       description: A member of the `Action` union. Subclasses add `type` and `args`.
@@ -1030,6 +1305,47 @@ components:
       - targetId
       - timeZone
       - title
+    CredentialDescriptor:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+        id:
+          type: string
+          maxLength: 16384
+      required:
+      - id
+      - type
+    CredentialParameters:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+        alg:
+          type: integer
+      required:
+      - alg
+      - type
+    DataExport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - done
+          - failed
+          type: string
+      required:
+      - id
+      - status
     Device:
       type: object
       properties:
@@ -1500,6 +1816,140 @@ components:
       required:
       - results
       - next
+    Passkey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 80
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+      - name
+    PasskeyAssertionRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+        id:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        rawId:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        response:
+          $ref: '#/components/schemas/AssertionResponseRequest'
+      required:
+      - id
+      - rawId
+      - response
+      - type
+    PasskeyAttestationRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+        id:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        rawId:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        response:
+          $ref: '#/components/schemas/AttestationResponseRequest'
+      required:
+      - id
+      - rawId
+      - response
+      - type
+    PasskeyRegistrationOptions:
+      type: object
+      properties:
+        rp:
+          $ref: '#/components/schemas/RelyingParty'
+        user:
+          $ref: '#/components/schemas/PasskeyUser'
+        challenge:
+          type: string
+        pubKeyCredParams:
+          type: array
+          items:
+            $ref: '#/components/schemas/CredentialParameters'
+        excludeCredentials:
+          type: array
+          items:
+            $ref: '#/components/schemas/CredentialDescriptor'
+        authenticatorSelection:
+          $ref: '#/components/schemas/AuthenticatorSelection'
+      required:
+      - authenticatorSelection
+      - challenge
+      - excludeCredentials
+      - pubKeyCredParams
+      - rp
+      - user
+    PasskeyRegistrationRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        credential:
+          $ref: '#/components/schemas/PasskeyAttestationRequest'
+      required:
+      - credential
+      - name
+    PasskeySignInOptions:
+      type: object
+      properties:
+        rpId:
+          type: string
+        challenge:
+          type: string
+        userVerification:
+          enum:
+          - required
+          type: string
+      required:
+      - challenge
+      - rpId
+      - userVerification
+    PasskeyUser:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+      - name
     PatchedConversationRequest:
       type: object
       properties:
@@ -1643,6 +2093,16 @@ components:
           description: Monthly only. Defaults to the day of the first start.
       required:
       - frequency
+    RelyingParty:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
     Reminder:
       type: object
       properties:
