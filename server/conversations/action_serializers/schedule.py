@@ -8,7 +8,7 @@ from conversations.actions import ActionType, Operation
 
 
 # The schedule app owns this component, and the domain apps do not import each other.
-@extend_schema_field({"type": "object"})
+@extend_schema_field({"$ref": "#/components/schemas/Recurrence"})
 class RecurrenceReferenceField(serializers.JSONField):
     pass
 

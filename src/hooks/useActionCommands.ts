@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useNotificationPermission } from './useNotificationPermission';
+import { useAdapters } from '../contexts/AdaptersProvider';
+import { useUserStore } from '../contexts/UserStoreProvider';
+import { submitCancellation, submitConfirmation } from '../services/actions';
+import { playHaptic } from '../services/haptics';
+import { CALL_RESULT_OPERATION, type CallResult } from '../services/outbox/callResultOperation';
+
+/** What Confirm sends to the server, and what the phone does afterwards. */
+interface ConfirmOptions {
+  changedResources: string[];
+  entityIds?: string[];
+  dialableNumber?: string;
+  hasAlert?: boolean;
+}
+
+interface ActionCommands {
+  confirm: (options: ConfirmOptions) => void;
+  cancel: () => void;
+  reportContactNotFound: () => void;
+  isConfirming: boolean;
+  error: Error | null;
+}
+
+interface Command {
+  run: () => Promise<void>;
+  isConfirmation?: boolean;
+}
+
+/** Runs one command at a time for the action of `messageId`, and ignores any other meanwhile. */
+export function useActionCommands(messageId: string): ActionCommands {
+  const { dialer } = useAdapters();
+  const { cache, outbox } = useUserStore();
+  const { requestPermission: requestNotificationPermission } = useNotificationPermission();
+
+  const mutationKey = ['action', messageId];
+  const mutation = useMutation({
+    mutationKey,
+    mutationFn: (command: Command) => command.run(),
+    onError: () => playHaptic('failure'),
+  });
+
+  function startCommand(command: Command): void {
+    // `mutation.isPending` changes only on the next render, which a double tap can precede.
+    if (cache.queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(command);
+  }
+
+  function reportCallResult(error: CallResult['error']): Promise<void> {
+    return outbox.enqueue(CALL_RESULT_OPERATION, { messageId, error });
+  }
+
+  function openDialer(dialableNumber: string): Promise<void> {
+    return dialer.openDialer(dialableNumber).then(
+      () => reportCallResult(null),
+      () => reportCallResult('dialer_unavailable'),
+    );
+  }
+
+  async function runConfirmation(options: ConfirmOptions): Promise<void> {
+    const { action } = await submitConfirmation(cache, messageId, options.entityIds);
+    playHaptic(action?.state === 'failed' ? 'failure' : 'confirm');
+
+    for (const resource of options.changedResources) {
+      void cache.queryClient.invalidateQueries({ queryKey: [resource] });
+    }
+    if (action?.state === 'done' && options.hasAlert) {
+      await requestNotificationPermission();
+    }
+    if (action?.state === 'confirmed' && options.dialableNumber) {
+      await openDialer(options.dialableNumber);
+    }
+  }
+
+  return {
+    confirm: (options) =>
+      startCommand({ run: () => runConfirmation(options), isConfirmation: true }),
+    cancel: () => startCommand({ run: () => submitCancellation(cache, messageId) }),
+    reportContactNotFound: () => startCommand({ run: () => reportCallResult('contact_not_found') }),
+    isConfirming: mutation.isPending && mutation.variables.isConfirmation === true,
+    error: mutation.error,
+  };
+}
