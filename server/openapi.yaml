@@ -1279,7 +1279,8 @@ components:
         timeZone:
           type: string
         recurrence:
-          type: object
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
           nullable: true
         alarmMinutesBefore:
           type: integer
@@ -1569,7 +1570,8 @@ components:
         timeZone:
           type: string
         recurrence:
-          type: object
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
           nullable: true
         alarmMinutesBefore:
           type: integer
@@ -2157,7 +2159,8 @@ components:
         timeZone:
           type: string
         recurrence:
-          type: object
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
           nullable: true
         isAlarm:
           type: boolean
@@ -2254,7 +2257,8 @@ components:
         timeZone:
           type: string
         recurrence:
-          type: object
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
           nullable: true
         isAlarm:
           type: boolean
