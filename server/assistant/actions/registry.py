@@ -1,4 +1,4 @@
-from assistant.actions import call_contact
+from assistant.actions import build_app, call_contact, edit_app
 from assistant.actions.tool_schema import build_tool_schema
 from assistant.actions.types import ActionDefinition
 from conversations.actions import ActionType
@@ -6,6 +6,8 @@ from llm.types import Tool
 
 DEFINITIONS: dict[str, ActionDefinition] = {
     ActionType.CALL_CONTACT: call_contact.DEFINITION,
+    ActionType.BUILD_APP: build_app.DEFINITION,
+    ActionType.EDIT_APP: edit_app.DEFINITION,
 }
 
 TOOLS = [
