@@ -3,6 +3,236 @@ info:
   title: Sayso API
   version: 1.0.0
 paths:
+  /apps:
+    get:
+      operationId: listApps
+      tags:
+      - apps
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MiniApp'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: saveApp
+      tags:
+      - apps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveAppRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MiniAppDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /apps/{appId}:
+    get:
+      operationId: getApp
+      parameters:
+      - in: path
+        name: appId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - apps
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MiniAppDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: renameApp
+      parameters:
+      - in: path
+        name: appId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - apps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMiniAppRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MiniAppDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteApp
+      parameters:
+      - in: path
+        name: appId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - apps
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /apps/{appId}/data:
+    get:
+      operationId: getAppData
+      parameters:
+      - in: path
+        name: appId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - apps
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppData'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: writeAppData
+      parameters:
+      - in: path
+        name: appId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - apps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppDataWriteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppDataRevision'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /apps/{appId}/versions:
+    get:
+      operationId: listAppVersions
+      parameters:
+      - in: path
+        name: appId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - apps
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AppVersion'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /apps/{appId}/versions/{versionId}/restore:
+    post:
+      operationId: restoreAppVersion
+      parameters:
+      - in: path
+        name: appId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: versionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - apps
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MiniAppDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /assistant/stream:
     post:
       operationId: streamReply
@@ -212,6 +442,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /builds:
+    get:
+      operationId: listBuilds
+      description: List the newest builds that are running, failed or waiting to be
+        saved.
+      tags:
+      - builds
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Build'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createBuild
+      description: Queue a build. Repeating its id returns the same build and uses
+        no quota.
+      tags:
+      - builds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BuildRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BuildDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /builds/{buildId}:
+    get:
+      operationId: getBuild
+      parameters:
+      - in: path
+        name: buildId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - builds
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BuildDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /builds/{buildId}/cancel:
+    post:
+      operationId: cancelBuild
+      description: Stop or discard a build. One that produced a version is returned
+        unchanged.
+      parameters:
+      - in: path
+        name: buildId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - builds
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BuildDetail'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1041,6 +1369,96 @@ components:
           description: Null when the dialer opened.
       required:
       - error
+    AppData:
+      type: object
+      properties:
+        revision:
+          type: integer
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/AppDataEntry'
+      required:
+      - entries
+      - revision
+    AppDataEntry:
+      type: object
+      properties:
+        key:
+          type: string
+        value:
+          type: string
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The app's data revision at the last write.
+        writerId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - key
+      - revision
+      - value
+      - writerId
+    AppDataRevision:
+      type: object
+      properties:
+        revision:
+          type: integer
+          description: The key's revision, or 0 if it was removed.
+      required:
+      - revision
+    AppDataWriteRequest:
+      type: object
+      description: A null value removes the key.
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 200
+        value:
+          type: string
+          nullable: true
+          minLength: 1
+          description: JSON text.
+        baseRevision:
+          type: integer
+          minimum: 0
+          description: The key's revision that the writer read, or 0 if the key was
+            absent.
+        writerId:
+          type: string
+          format: uuid
+          description: One run of the app. Its successive writes do not conflict with
+            each other.
+      required:
+      - baseRevision
+      - key
+      - value
+    AppVersion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        instruction:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - instruction
+      - number
     AssertionResponseRequest:
       type: object
       properties:
@@ -1095,6 +1513,62 @@ components:
       - requireResidentKey
       - residentKey
       - userVerification
+    Build:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - create
+          - improve
+          type: string
+        appId:
+          type: string
+          format: uuid
+          nullable: true
+        prompt:
+          type: string
+          description: The description, or the instruction to improve.
+        name:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - queued
+          - generating
+          - validating
+          - done
+          - failed
+          - cancelled
+          type: string
+          readOnly: true
+        lineCount:
+          type: integer
+        errorCode:
+          type: string
+          description: Empty unless it failed.
+        refusal:
+          type: string
+          readOnly: true
+          description: The LLM's reason for refusing.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - appId
+      - createdAt
+      - errorCode
+      - id
+      - kind
+      - lineCount
+      - name
+      - prompt
+      - refusal
+      - status
     BuildAppAction:
       type: object
       description: A member of the `Action` union. Subclasses add `type` and `args`.
@@ -1116,13 +1590,90 @@ components:
           - build_app
           type: string
         args:
-          type: object
-          additionalProperties: {}
+          $ref: '#/components/schemas/BuildAppArgs'
       required:
       - args
       - error
       - state
       - type
+    BuildAppArgs:
+      type: object
+      properties:
+        description:
+          type: string
+        name:
+          type: string
+        buildId:
+          type: string
+          format: uuid
+          description: Present once the action is done.
+      required:
+      - description
+      - name
+    BuildDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - create
+          - improve
+          type: string
+        appId:
+          type: string
+          format: uuid
+          nullable: true
+        prompt:
+          type: string
+          description: The description, or the instruction to improve.
+        name:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - queued
+          - generating
+          - validating
+          - done
+          - failed
+          - cancelled
+          type: string
+          readOnly: true
+        lineCount:
+          type: integer
+        errorCode:
+          type: string
+          description: Empty unless it failed.
+        refusal:
+          type: string
+          readOnly: true
+          description: The LLM's reason for refusing.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        html:
+          type: string
+          description: The preview of a new app. Empty once it is saved.
+      required:
+      - appId
+      - createdAt
+      - errorCode
+      - html
+      - id
+      - kind
+      - lineCount
+      - name
+      - prompt
+      - refusal
+      - status
+    BuildRequest:
+      oneOf:
+      - $ref: '#/components/schemas/NewAppBuildRequest'
+      - $ref: '#/components/schemas/ImprovementBuildRequest'
     CallContactAction:
       type: object
       description: A member of the `Action` union. Subclasses add `type` and `args`.
@@ -1500,13 +2051,30 @@ components:
           - edit_app
           type: string
         args:
-          type: object
-          additionalProperties: {}
+          $ref: '#/components/schemas/EditAppArgs'
       required:
       - args
       - error
       - state
       - type
+    EditAppArgs:
+      type: object
+      properties:
+        appId:
+          type: string
+          format: uuid
+        appName:
+          type: string
+        instruction:
+          type: string
+        buildId:
+          type: string
+          format: uuid
+          description: Present once the action is done.
+      required:
+      - appId
+      - appName
+      - instruction
     Event:
       type: object
       properties:
@@ -1629,6 +2197,23 @@ components:
       required:
       - baseUrl
       - token
+    ImprovementBuildRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        appId:
+          type: string
+          format: uuid
+        instruction:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - appId
+      - id
+      - instruction
     Message:
       type: object
       properties:
@@ -1674,6 +2259,96 @@ components:
       - id
       - role
       - status
+    MiniApp:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+        currentVersionId:
+          type: string
+          format: uuid
+          readOnly: true
+        dataRevision:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - currentVersionId
+      - dataRevision
+      - id
+      - name
+      - updatedAt
+    MiniAppDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+        currentVersionId:
+          type: string
+          format: uuid
+          readOnly: true
+        dataRevision:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        description:
+          type: string
+        versionNumber:
+          type: integer
+        html:
+          type: string
+      required:
+      - createdAt
+      - currentVersionId
+      - dataRevision
+      - description
+      - html
+      - id
+      - name
+      - updatedAt
+      - versionNumber
+    NewAppBuildRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        description:
+          type: string
+          minLength: 10
+          maxLength: 2000
+        name:
+          type: string
+          default: ''
+          maxLength: 40
+      required:
+      - description
+      - id
     NewEventRequest:
       type: object
       properties:
@@ -1994,6 +2669,13 @@ components:
           maximum: 10080
           minimum: 0
           nullable: true
+    PatchedMiniAppRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
     PatchedReminderFieldsRequest:
       type: object
       properties:
@@ -2208,6 +2890,24 @@ components:
       - messageId
       - replyId
       - timeZone
+    SaveAppRequest:
+      type: object
+      properties:
+        buildId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          default: ''
+          description: Defaults to the build's name.
+          maxLength: 40
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoredValueRequest'
+          description: What was entered in the preview.
+      required:
+      - buildId
     SetReminderAction:
       type: object
       description: A member of the `Action` union. Subclasses add `type` and `args`.
@@ -2308,6 +3008,20 @@ components:
           maxLength: 8000
       required:
       - content
+    StoredValueRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 200
+        value:
+          type: string
+          minLength: 1
+          description: JSON text.
+      required:
+      - key
+      - value
     StreamDeltaEvent:
       type: object
       properties:
