@@ -26,5 +26,6 @@ export function getStandInVariables(ports: Ports): Record<string, string> {
     LLM_API_KEY: 'fake',
     LLM_BASE_URL: `http://127.0.0.1:${ports.llm}/v1`,
     LLM_MODEL: 'fake',
+    PASSKEY_EXTRA_ORIGINS: `http://localhost:${ports.preview}`,
   };
 }
