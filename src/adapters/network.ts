@@ -13,7 +13,7 @@ export type StreamResponse = Pick<Response, 'ok' | 'status' | 'body' | 'json'>;
 export interface SocketHandlers {
   onOpen: () => void;
   onMessage: (text: string) => void;
-  onClose: () => void;
+  onClose: (code: number | undefined) => void;
 }
 
 export interface Socket {
@@ -36,7 +36,7 @@ export const nativeNetwork: NetworkAdapter = {
     const socket = new WebSocket(url);
     socket.onopen = onOpen;
     socket.onmessage = (event) => onMessage(String(event.data));
-    socket.onclose = onClose;
+    socket.onclose = (event) => onClose(event.code);
     return socket;
   },
 };

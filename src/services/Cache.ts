@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 
 import { createQueryClient } from './queryClient';
-import type { UserStorage } from './UserStorage';
+import type { UserStorage } from './storage/UserStorage';
 
 const ROW_KEY_PREFIX = 'query';
 
@@ -82,7 +82,7 @@ export class Cache {
   }
 }
 
-// Android cannot read a row over about 2 MB, so a paged query stores only its first page.
+// A paged query stores only its first page, which bounds the work of a cold start.
 function serializeQuery({ state: { data, dataUpdatedAt }, ...query }: PersistedQuery): string {
   const storedData = isPagedData(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }

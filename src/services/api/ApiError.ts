@@ -1,3 +1,5 @@
+import type { ApiError as ErrorBody } from '../../types/api';
+
 /** The serializable part of a failed request. */
 export interface ApiFailure {
   /** The HTTP status, or null when no response arrived. */
@@ -7,12 +9,6 @@ export interface ApiFailure {
   /** When a rate limit resets, in milliseconds since the epoch. */
   retryAt?: number;
   body?: unknown;
-}
-
-interface ErrorBody {
-  code: string;
-  fieldErrors?: Record<string, string[]>;
-  retryAfterSeconds?: number;
 }
 
 export class ApiError extends Error implements ApiFailure {

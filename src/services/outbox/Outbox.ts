@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { Subscribable } from '../../utils/Subscribable';
 import type { ApiFailure } from '../api/ApiError';
-import type { UserStorage } from '../UserStorage';
+import type { UserStorage } from '../storage/UserStorage';
 import type { OutboxEntry, OutboxOperation } from './types';
 
 /** The stored queue of unsent writes, one row per entry. OutboxDispatcher sends them. */
@@ -10,6 +10,7 @@ export class Outbox extends Subscribable {
   // An entry restored from storage may have reached the server before the restart.
   private readonly unattemptedEntryIds = new Set<string>();
   private readonly pendingSaves = new Set<Promise<void>>();
+  private readonly snapshotsByType = new Map<string, OutboxEntry[]>();
 
   private constructor(
     private readonly storage: UserStorage,
@@ -33,17 +34,21 @@ export class Outbox extends Subscribable {
     return this.entries;
   }
 
-  getEntries<Payload>(operation: OutboxOperation<Payload>): OutboxEntry<Payload>[] {
-    return this.entries.filter(
-      (entry): entry is OutboxEntry<Payload> => entry.type === operation.type,
-    );
+  /** Returns the same array until one of the operation's entries changes. */
+  getEntries<Payload>({ type }: OutboxOperation<Payload>): OutboxEntry<Payload>[] {
+    const entries = this.entries.filter((entry) => entry.type === type);
+    const snapshot = this.snapshotsByType.get(type);
+    if (snapshot?.length !== entries.length || snapshot.some((entry, index) => entry !== entries[index])) {
+      this.snapshotsByType.set(type, entries);
+    }
+    return this.snapshotsByType.get(type) as OutboxEntry<Payload>[];
   }
 
   /** The entry is visible at once. The promise resolves when it is stored. */
   async enqueue<Payload>(operation: OutboxOperation<Payload>, payload: Payload): Promise<void> {
     const orderingKey = operation.getOrderingKey(payload);
 
-    for (const queued of this.getEntries(operation).reverse()) {
+    for (const queued of [...this.getEntries(operation)].reverse()) {
       const canMerge = queued.orderingKey === orderingKey && this.unattemptedEntryIds.has(queued.id);
       const mergedPayload = canMerge ? operation.coalesce?.(queued.payload, payload) : null;
       if (mergedPayload) {

@@ -1,0 +1,74 @@
+import type { Adapters } from '../../adapters';
+import type { User } from '../../types/api';
+import type { ApiConnection } from '../api/connection';
+import { Cache } from '../Cache';
+import { clearDeviceSchedule } from '../clearDeviceSchedule';
+import { Outbox } from '../outbox/Outbox';
+import { ReplyStreams } from '../replies/ReplyStreams';
+import { type StorageArea, UserStorage } from '../storage/UserStorage';
+import { DeletionCheck } from '../sync/DeletionCheck';
+import { startSync } from '../sync/startSync';
+
+/** Everything that this phone holds for the signed-in user. */
+export interface UserStore {
+  /** The user as returned at sign-in. `useCurrentUser` has the current values. */
+  initialUser: User;
+  cache: Cache;
+  outbox: Outbox;
+  replyStreams: ReplyStreams;
+  drafts: UserStorage;
+  /** Discards the user's data on this phone. The user stays signed in. */
+  clearLocalData: () => Promise<void>;
+  /** Stops all requests and writes. What is stored stays. */
+  close: () => void;
+  /** After `close`: removes the copies of server data, and keeps unsent writes and drafts. */
+  removeSyncedData: () => Promise<void>;
+  /** After `close`: removes unsent writes and drafts. */
+  removeUnsentData: () => Promise<void>;
+}
+
+/** Loads the user's outbox and starts synchronizing. No request is awaited. */
+export async function openUserStore(
+  user: User,
+  connection: ApiConnection,
+  adapters: Adapters,
+): Promise<UserStore> {
+  const storage: Record<StorageArea, UserStorage> = {
+    cache: new UserStorage(user.id, 'cache'),
+    drafts: new UserStorage(user.id, 'drafts'),
+    outbox: new UserStorage(user.id, 'outbox'),
+    sync: new UserStorage(user.id, 'sync'),
+  };
+  const cache = new Cache(storage.cache);
+  const outbox = await Outbox.load(storage.outbox);
+  const replyStreams = new ReplyStreams(connection, cache);
+
+  async function discardData(deletedAt: number): Promise<void> {
+    await outbox.removeWhere((entry) => entry.createdAt < deletedAt);
+    replyStreams.abortAll();
+    await Promise.all([cache.reset(), storage.drafts.clear(), clearDeviceSchedule(adapters)]);
+  }
+
+  const deletionCheck = new DeletionCheck({ user, storage: storage.sync, onDeletion: discardData });
+  const stopSync = startSync(connection, { cache, outbox, replyStreams }, deletionCheck);
+
+  return {
+    initialUser: user,
+    cache,
+    outbox,
+    replyStreams,
+    drafts: storage.drafts,
+    clearLocalData: () => discardData(Infinity),
+    close() {
+      stopSync();
+      replyStreams.abortAll();
+      Object.values(storage).forEach((areaStorage) => areaStorage.close());
+    },
+    async removeSyncedData() {
+      await Promise.all([storage.cache.clear(), clearDeviceSchedule(adapters)]);
+    },
+    async removeUnsentData() {
+      await Promise.all([storage.outbox.clear(), storage.drafts.clear(), storage.sync.clear()]);
+    },
+  };
+}
