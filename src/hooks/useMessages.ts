@@ -24,7 +24,9 @@ export function useMessages(
   const stopEntries = useOutboxEntries(stopReplyOperation);
 
   const messages = useMemo(() => {
-    const ownEntries = sendEntries.filter(({ payload }) => payload.conversationId === conversationId);
+    const ownEntries = sendEntries.filter(
+      ({ payload }) => payload.conversationId === conversationId,
+    );
     if (!items && ownEntries.length === 0) {
       return undefined;
     }

@@ -26,7 +26,9 @@ export function useReply(conversationId: string, replyId: string | null): Reply 
 
     switch (message?.status) {
       case undefined:
-        return sendError ? { status: 'failed', text, error: sendError } : { status: 'sending', text };
+        return sendError
+          ? { status: 'failed', text, error: sendError }
+          : { status: 'sending', text };
       case 'streaming':
         return { status: 'streaming', text };
       case 'failed':

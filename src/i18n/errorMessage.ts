@@ -26,5 +26,10 @@ export function getErrorMessage(error: unknown, now = new Date()): string {
 }
 
 function hasKnownCode(error: unknown): error is CodedError {
-  return typeof error === 'object' && error !== null && 'code' in error && Object.hasOwn(errors, String(error.code));
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    Object.hasOwn(errors, String(error.code))
+  );
 }

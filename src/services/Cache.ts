@@ -87,7 +87,10 @@ function serializeQuery({ state: { data, dataUpdatedAt }, ...query }: PersistedQ
   const storedData = isPagedData(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
-  return JSON.stringify({ ...query, state: { data: storedData, dataUpdatedAt, errorUpdatedAt: 0 } });
+  return JSON.stringify({
+    ...query,
+    state: { data: storedData, dataUpdatedAt, errorUpdatedAt: 0 },
+  });
 }
 
 function isPagedData(data: unknown): data is InfiniteData<unknown> {

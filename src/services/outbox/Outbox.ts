@@ -38,7 +38,10 @@ export class Outbox extends Subscribable {
   getEntries<Payload>({ type }: OutboxOperation<Payload>): OutboxEntry<Payload>[] {
     const entries = this.entries.filter((entry) => entry.type === type);
     const snapshot = this.snapshotsByType.get(type);
-    if (snapshot?.length !== entries.length || snapshot.some((entry, index) => entry !== entries[index])) {
+    if (
+      snapshot?.length !== entries.length ||
+      snapshot.some((entry, index) => entry !== entries[index])
+    ) {
       this.snapshotsByType.set(type, entries);
     }
     return this.snapshotsByType.get(type) as OutboxEntry<Payload>[];
@@ -49,7 +52,8 @@ export class Outbox extends Subscribable {
     const orderingKey = operation.getOrderingKey(payload);
 
     for (const queued of [...this.getEntries(operation)].reverse()) {
-      const canMerge = queued.orderingKey === orderingKey && this.unattemptedEntryIds.has(queued.id);
+      const canMerge =
+        queued.orderingKey === orderingKey && this.unattemptedEntryIds.has(queued.id);
       const mergedPayload = canMerge ? operation.coalesce?.(queued.payload, payload) : null;
       if (mergedPayload) {
         return this.replacePayload(queued, mergedPayload);

@@ -75,5 +75,7 @@ export function startSync(
 
 /** A change to one row affects that row's queries and the resource's list. */
 function isAffectedByChange([resource, id]: QueryKey, change: Change): boolean {
-  return resource === change.resource && (id === undefined || change.id === null || id === change.id);
+  return (
+    resource === change.resource && (id === undefined || change.id === null || id === change.id)
+  );
 }

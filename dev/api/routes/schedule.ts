@@ -1,0 +1,9 @@
+import type { RouteContext } from '../types';
+
+export type ScheduleRows = object;
+
+export function createScheduleRows(): ScheduleRows {
+  return {};
+}
+
+export function registerScheduleRoutes(_context: RouteContext): void {}

@@ -1,0 +1,5 @@
+import type { Message } from '../../types/api';
+
+export function ActionCard(_props: { message: Message; isLatest: boolean }): null {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { useSession } from '../../contexts/SessionProvider';
+import { useOfflineApps } from '../../hooks/useOfflineApps';
+import { useOfflineMessages } from '../../hooks/useOfflineMessages';
+import { useScheduleSync } from '../../hooks/useScheduleSync';
+import { conversationsQuery } from '../../services/conversations';
+
+/** Keeps alerts and offline copies current while a user is signed in. Renders nothing. */
+export function BackgroundSync(): ReactElement | null {
+  const { status } = useSession();
+  return status === 'signedIn' ? <DeferredSyncTasks /> : null;
+}
+
+// The tasks read many cache rows, so a cold start shows the conversation list before they begin.
+function DeferredSyncTasks(): ReactElement | null {
+  const { isFetched } = useInfiniteQuery(conversationsQuery);
+  return isFetched ? <SyncTasks /> : null;
+}
+
+function SyncTasks(): null {
+  useScheduleSync();
+  useOfflineApps();
+  useOfflineMessages();
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AutoSpeakButton(): null {
+  return null;
+}

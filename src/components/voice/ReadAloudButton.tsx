@@ -1,0 +1,3 @@
+export function ReadAloudButton(_props: { messageId: string; content: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Message } from '../types/api';
+
+export function useAutoSpeak(_latestMessage: Message | undefined): void {}

@@ -1,0 +1,3 @@
+import type { OutboxOperation } from './types';
+
+export const APP_DATA_OPERATIONS: OutboxOperation[] = [];

@@ -1,0 +1,3 @@
+import type { OutboxOperation } from './types';
+
+export const SCHEDULE_OPERATIONS: OutboxOperation[] = [];
