@@ -23,12 +23,11 @@ export function useReply(conversationId: string, replyId: string | null): Reply 
     if (replyId === null) {
       return null;
     }
+    if (!message) {
+      return sendError ? { status: 'failed', text, error: sendError } : { status: 'sending', text };
+    }
 
-    switch (message?.status) {
-      case undefined:
-        return sendError
-          ? { status: 'failed', text, error: sendError }
-          : { status: 'sending', text };
+    switch (message.status) {
       case 'streaming':
         return { status: 'streaming', text };
       case 'failed':
