@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -15,9 +15,17 @@ interface PermissionCardProps {
   title: string;
   message: string;
   style?: StyleProp<ViewStyle>;
+  /** Replaces the button that opens the system settings. */
+  children?: ReactNode;
 }
 
-export function PermissionCard({ icon, title, message, style }: PermissionCardProps): ReactElement {
+export function PermissionCard({
+  icon,
+  title,
+  message,
+  style,
+  children,
+}: PermissionCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { systemSettings } = useAdapters();
@@ -33,7 +41,9 @@ export function PermissionCard({ icon, title, message, style }: PermissionCardPr
       <Text variant="bodySmall" color="textSecondary">
         {message}
       </Text>
-      <Button label={t('openSettings')} size="small" onPress={() => void systemSettings.open()} />
+      {children ?? (
+        <Button label={t('openSettings')} size="small" onPress={() => void systemSettings.open()} />
+      )}
     </Card>
   );
 }
