@@ -1,7 +1,6 @@
 """Which commands a device accepts, and which state shows that it has carried one out."""
 
 import re
-from collections.abc import Sequence
 
 from smart_home.types import MAX_BRIGHTNESS, Command, CommandName, Device, Domain
 
@@ -63,10 +62,6 @@ def is_entrance(*, name: str, domain: str, device_class: str | None) -> bool:
     if device_class:
         return device_class in _ENTRANCE_DEVICE_CLASSES
     return _ENTRANCE_COVER_PATTERN.search(name) is not None
-
-
-def is_group_with_entrance(devices: Sequence[Device]) -> bool:
-    return len(devices) > 1 and any(device.is_entrance for device in devices)
 
 
 def convert_to_percent(brightness: int) -> int:

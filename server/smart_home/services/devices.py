@@ -7,11 +7,10 @@ from django.utils import timezone
 
 from accounts.models import User
 from core.changes import Resource, publish_change
-from smart_home.capabilities import is_group_with_entrance, supports_command
-from smart_home.errors import EntranceInGroupError, HubNotLinkedError, UnsupportedCommandError
+from smart_home.errors import HubNotLinkedError
 from smart_home.hubs.operations import fetch_devices, run_command
 from smart_home.models import HomeLink
-from smart_home.selectors import get_devices, get_link
+from smart_home.selectors import get_command_targets, get_link
 from smart_home.services.links import call_hub
 from smart_home.types import Command, CommandOutcome, CommandResult, Device
 
@@ -39,12 +38,7 @@ def send_device_command(
     *, user: User, entity_ids: Sequence[str], command: Command
 ) -> list[CommandResult]:
     link = get_link(user=user)
-    devices = get_devices(link=link, entity_ids=entity_ids)
-    if not all(supports_command(device, command.name) for device in devices):
-        raise UnsupportedCommandError(f"a device in entityIds does not support {command.name}")
-    if is_group_with_entrance(devices):
-        raise EntranceInGroupError("a garage door, door or gate must be the only id in entityIds")
-
+    devices = get_command_targets(link=link, entity_ids=entity_ids, command_name=command.name)
     results = call_hub(link, lambda hub: run_command(hub, devices, command))
 
     reported_devices = [
