@@ -1356,6 +1356,34 @@ components:
           device_command: '#/components/schemas/DeviceCommandAction'
           build_app: '#/components/schemas/BuildAppAction'
           edit_app: '#/components/schemas/EditAppAction'
+    ActionDevice:
+      type: object
+      properties:
+        entityId:
+          type: string
+        name:
+          type: string
+        area:
+          type: string
+          nullable: true
+        state:
+          type: string
+        isEntrance:
+          type: boolean
+        outcome:
+          enum:
+          - done
+          - unavailable
+          - unchanged
+          - refused
+          type: string
+          description: Present once the hub has answered.
+      required:
+      - area
+      - entityId
+      - isEntrance
+      - name
+      - state
     ActionResultRequest:
       type: object
       properties:
@@ -1964,13 +1992,46 @@ components:
           - device_command
           type: string
         args:
-          type: object
-          additionalProperties: {}
+          $ref: '#/components/schemas/DeviceCommandArgs'
       required:
       - args
       - error
       - state
       - type
+    DeviceCommandArgs:
+      type: object
+      properties:
+        command:
+          enum:
+          - turn_on
+          - turn_off
+          - set_brightness
+          - open
+          - close
+          type: string
+        brightness:
+          type: integer
+          nullable: true
+        entityIds:
+          type: array
+          items:
+            type: string
+          description: Empty while the user must choose.
+        candidateEntityIds:
+          type: array
+          items:
+            type: string
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActionDevice'
+          description: The selected devices, or the candidates.
+      required:
+      - brightness
+      - candidateEntityIds
+      - command
+      - devices
+      - entityIds
     DeviceCommandRequest:
       type: object
       description: One command for one or more devices.
