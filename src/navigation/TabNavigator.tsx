@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { FloatingTabBar } from './FloatingTabBar';
+import { PasskeyOfferSheet } from '../components/account/PasskeyOfferSheet';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
 import { ConversationListScreen } from '../screens/ConversationList/ConversationListScreen';
 import { MyAppsScreen } from '../screens/MyApps/MyAppsScreen';
@@ -12,14 +13,17 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
-    >
-      <Tab.Screen name="ConversationList" component={ConversationListScreen} />
-      <Tab.Screen name="MyApps" component={MyAppsScreen} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen name="SmartHome" component={SmartHomeScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
+      >
+        <Tab.Screen name="ConversationList" component={ConversationListScreen} />
+        <Tab.Screen name="MyApps" component={MyAppsScreen} />
+        <Tab.Screen name="Calendar" component={CalendarScreen} />
+        <Tab.Screen name="SmartHome" component={SmartHomeScreen} />
+      </Tab.Navigator>
+      <PasskeyOfferSheet />
+    </>
   );
 }

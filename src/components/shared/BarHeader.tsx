@@ -39,7 +39,8 @@ export function BarHeader({
         onPress={onLeadingPress ?? (() => navigation.goBack())}
       />
       <View style={styles.center}>
-        {children ?? (
+        {children}
+        {!children && title !== undefined && (
           <Text
             role="heading"
             variant="subtitle"

@@ -1,0 +1,5 @@
+import { createUseStyles, spacing } from '../../theme';
+
+export const useStyles = createUseStyles(() => ({
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+}));
