@@ -3,7 +3,8 @@
 Fernet cannot stream, so the content is encrypted in chunks that each fit in memory.
 """
 
-from collections.abc import AsyncIterator, Iterable, Iterator
+from collections.abc import AsyncIterator, Generator, Iterable, Iterator
+from contextlib import closing
 from tempfile import TemporaryFile
 
 from asgiref.sync import sync_to_async
@@ -30,12 +31,17 @@ def save_encrypted_file(*, file_name: str, content: Iterable[bytes]) -> int:
     return byte_count
 
 
+def read_decrypted_file(*, file_name: str) -> Generator[bytes, None, None]:
+    with default_storage.open(file_name) as stored_file:
+        for line in stored_file:
+            yield decrypt_bytes(line.strip())
+
+
 async def stream_decrypted_file(*, file_name: str) -> AsyncIterator[bytes]:
     # Under ASGI, Django reads a synchronous iterator to its end before it sends the first byte.
-    with await sync_to_async(default_storage.open)(file_name) as stored_file:
-        lines = iter(stored_file)
-        while line := await sync_to_async(lambda: next(lines, b""))():
-            yield decrypt_bytes(line.strip())
+    with closing(read_decrypted_file(file_name=file_name)) as chunks:
+        while chunk := await sync_to_async(lambda: next(chunks, b""))():
+            yield chunk
 
 
 def _join_into_chunks(parts: Iterable[bytes]) -> Iterator[bytes]:

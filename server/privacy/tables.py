@@ -9,7 +9,9 @@ from django.db.models import Model, QuerySet
 from accounts.models import Session, User
 from accounts.passkeys.models import Passkey
 from conversations.models import Conversation, Message
+from mini_apps.models import AppData, AppVersion, Build, MiniApp
 from privacy.models import DataExport
+from schedule.models import Event, Reminder
 from smart_home.models import HomeLink
 
 DEFAULT_BATCH_SIZE = 200
@@ -40,6 +42,12 @@ ACCOUNT_TABLES = (
 CONTENT_TABLES = (
     UserTable("conversations", Conversation),
     UserTable("messages", Message, user_lookup="conversation__user"),
+    UserTable("events", Event),
+    UserTable("reminders", Reminder),
+    UserTable("apps", MiniApp),
+    UserTable("appVersions", AppVersion, user_lookup="app__user", batch_size=LARGE_ROW_BATCH_SIZE),
+    UserTable("appData", AppData, user_lookup="app__user", batch_size=LARGE_ROW_BATCH_SIZE),
+    UserTable("builds", Build, batch_size=LARGE_ROW_BATCH_SIZE),
     UserTable("homeLinks", HomeLink, unexported_fields=("token", "device_terms")),
     UserTable("exports", DataExport),
 )

@@ -5,7 +5,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from privacy.encrypted_files import save_encrypted_file
+from privacy.encrypted_files import read_decrypted_file, save_encrypted_file
 from privacy.export_json import generate_export_json
 from privacy.models import EXPORT_LIFETIME, DataExport, ExportStatus
 
@@ -40,3 +40,13 @@ def delete_exports(*, exports: QuerySet[DataExport]) -> None:
 def delete_expired_exports() -> None:
     expiry_threshold = timezone.now() - EXPORT_LIFETIME
     delete_exports(exports=DataExport.objects.filter(created_at__lte=expiry_threshold))
+
+
+@transaction.atomic
+def reencrypt_export_files() -> int:
+    """Encrypt each stored file with the newest key, and return the number of files."""
+    exports = DataExport.objects.filter(status=ExportStatus.DONE).select_for_update()
+    for export in exports:
+        content = read_decrypted_file(file_name=export.file_name)
+        save_encrypted_file(file_name=export.file_name, content=content)
+    return len(exports)
