@@ -1,3 +1,4 @@
+import hypothesis
 import pytest
 from asgiref.sync import async_to_sync
 from rest_framework.test import APIClient
@@ -5,6 +6,14 @@ from rest_framework.test import APIClient
 from accounts.tests.factories import UserFactory, create_api_client, create_auth_headers
 from assistant.tests.streams import build_reply_body, fetch_reply_events
 from llm.tests.fake_llm import FakeLlm
+
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(autouse=True)

@@ -19,7 +19,7 @@ TIMEOUT_CLOSE_CODE = 4408
 class UpdatesConsumer(AsyncWebsocketConsumer):
     """Forwards a user's invalidations to a socket whose first message was `{"token": ...}`."""
 
-    token: str | None = None
+    token = ""
     close_timer: asyncio.Task[None]
 
     async def connect(self) -> None:
@@ -30,7 +30,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
         self.close_timer.cancel()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.token is not None:
+        if self.token:
             return
 
         self.token = _parse_token(text_data or "")
@@ -45,7 +45,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
         await self._authenticate_or_close()
 
     async def _authenticate_or_close(self) -> Session | None:
-        session: Session | None = await database_sync_to_async(resume_session)(token=self.token)
+        session = await database_sync_to_async(resume_session)(token=self.token)
         if session is None:
             await self.close(UNAUTHORIZED_CLOSE_CODE)
         return session

@@ -27,7 +27,7 @@ class User(BaseModel, AbstractBaseUser):
 
     # Sign-in is by e-mail code or passkey, so the inherited columns are removed.
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     USERNAME_FIELD = "email"
 

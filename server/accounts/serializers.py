@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.core.mail.message import sanitize_address
 from rest_framework import serializers
 
 from accounts.models import MAX_LOCALE_LENGTH, User
@@ -14,7 +15,11 @@ class SignInCodeSerializer(serializers.Serializer[Any]):
     email = serializers.EmailField(max_length=MAX_EMAIL_LENGTH)
 
     def validate_email(self, email: str) -> str:
-        return email.lower()
+        """Return the address as SMTP will see it, so that one mailbox is one account."""
+        try:
+            return sanitize_address(email.lower(), "ascii")
+        except ValueError as error:
+            raise serializers.ValidationError("Enter a valid email address.") from error
 
 
 class CodeVerificationSerializer(SignInCodeSerializer):

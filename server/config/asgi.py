@@ -1,4 +1,5 @@
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
@@ -11,10 +12,13 @@ http_application = get_asgi_application()
 from accounts.consumers import UpdatesConsumer  # noqa: E402
 from config.lifespan import handle_lifespan  # noqa: E402
 
+# django-stubs types path() for HTTP views only.
+websocket_routes: list[Any] = [path("updates", UpdatesConsumer.as_asgi())]  # type: ignore[arg-type]
+
 application = ProtocolTypeRouter(
     {
         "http": http_application,
         "lifespan": handle_lifespan,
-        "websocket": URLRouter([path("updates", UpdatesConsumer.as_asgi())]),
+        "websocket": URLRouter(websocket_routes),
     }
 )

@@ -16,6 +16,10 @@ class _PartialCall:
     name: str = ""
     arguments_json: str = ""
 
+    @property
+    def is_complete(self) -> bool:
+        return self.arguments_json.rstrip().endswith("}")
+
 
 class ToolCallAssembler:
     """Joins streamed tool call fragments. Providers omit `id` or `index`, or repeat index 0."""
@@ -24,9 +28,13 @@ class ToolCallAssembler:
         self._calls: list[_PartialCall] = []
 
     def add_fragment(self, fragment: dict[str, Any]) -> None:
-        call = self._find_call(fragment) or self._start_call(fragment)
         function = fragment.get("function") or {}
         arguments = function.get("arguments") or ""
+
+        call = self._find_call(fragment)
+        # Without ids, only a name after complete arguments shows that another call begins.
+        if call is None or (function.get("name") and arguments and call.is_complete):
+            call = self._start_call(fragment)
 
         call.name = call.name or str(function.get("name") or "")
         call.arguments_json += arguments if isinstance(arguments, str) else json.dumps(arguments)

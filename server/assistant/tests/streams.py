@@ -26,12 +26,18 @@ def parse_events(lines):
     return (json.loads(line.removeprefix("data:")) for line in lines if line.startswith("data:"))
 
 
-async def fetch_reply_events(body, headers):
+async def stream_reply_events(body, headers):
     response = await AsyncClient().post(
         "/assistant/stream", body, content_type="application/json", headers=headers
     )
     assert response.status_code == 200, response.content
 
-    content = b"".join([chunk async for chunk in response.streaming_content])
+    async for chunk in response.streaming_content:
+        for event in parse_events(chunk.decode().splitlines()):
+            yield event
+
+
+async def fetch_reply_events(body, headers):
+    events = [event async for event in stream_reply_events(body, headers)]
     await generation_runner.shut_down()
-    return list(parse_events(content.decode().splitlines()))
+    return events
