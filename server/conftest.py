@@ -7,6 +7,8 @@ from accounts.tests.factories import UserFactory, create_api_client, create_auth
 from assistant.tests.streams import build_reply_body, fetch_reply_events
 from llm.tests.fake_llm import FakeLlm
 
+pytest_plugins = ["smart_home.tests.fixtures"]
+
 hypothesis.settings.register_profile(
     "seeded",
     derandomize=True,

@@ -87,6 +87,17 @@ vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = "Sayso <no-reply@localhost>"
 
+# Passkeys
+
+PASSKEY_DOMAIN: str = env.str("PASSKEY_DOMAIN", "localhost")
+PASSKEY_EXTRA_ORIGINS: list[str] = env.list("PASSKEY_EXTRA_ORIGINS", default=[])
+APPLE_APP_IDS: list[str] = env.list("APPLE_APP_IDS", default=[])
+ANDROID_PACKAGE_NAME: str = env.str("ANDROID_PACKAGE_NAME", "eu.sayso.app")
+ANDROID_CERTIFICATE_FINGERPRINTS = [
+    bytes.fromhex(fingerprint.replace(":", ""))
+    for fingerprint in env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
+]
+
 # Background jobs
 
 CELERY_TASK_IGNORE_RESULT = True
@@ -98,6 +109,18 @@ CELERY_BEAT_SCHEDULE = {
     },
     "delete-expired-sessions": {
         "task": "accounts.tasks.delete_expired_sessions",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-expired-challenges": {
+        "task": "accounts.passkeys.tasks.delete_expired_challenges",
+        "schedule": timedelta(minutes=15),
+    },
+    "delete-expired-exports": {
+        "task": "privacy.tasks.delete_expired_exports",
+        "schedule": timedelta(minutes=15),
+    },
+    "delete-expired-builds": {
+        "task": "mini_apps.tasks.delete_expired_builds",
         "schedule": timedelta(hours=1),
     },
     "fail-stale-replies": {

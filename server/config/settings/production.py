@@ -37,6 +37,7 @@ SILENCED_SYSTEM_CHECKS = [
 ]
 
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", f"Sayso <no-reply@{ALLOWED_HOSTS[0]}>")
+PASSKEY_DOMAIN = env.str("PASSKEY_DOMAIN", ALLOWED_HOSTS[0])
 
 LOGGING["formatters"]["default"]["class"] = "core.log_formatter.RedactingFormatter"
 LOGGING["loggers"]["uvicorn"] = {"handlers": ["console"], "propagate": False}
