@@ -8,8 +8,10 @@ import { nativeContacts } from './src/adapters/contacts';
 import { NativeDateTimeField } from './src/adapters/dateTimeField';
 import { nativeDeviceCalendar } from './src/adapters/deviceCalendar';
 import { nativeDialer } from './src/adapters/dialer';
+import { nativeFileSharing } from './src/adapters/fileSharing';
 import { nativeNetwork } from './src/adapters/network';
 import { nativeNotifications } from './src/adapters/notifications';
+import { nativePasskeys } from './src/adapters/passkeys';
 import { NativeSandboxView } from './src/adapters/sandboxView';
 import { nativeSecureStorage } from './src/adapters/secureStorage';
 import { nativeSpeechRecognition } from './src/adapters/speechRecognition';
@@ -23,8 +25,10 @@ const adapters: Adapters = {
   contacts: nativeContacts,
   deviceCalendar: nativeDeviceCalendar,
   dialer: nativeDialer,
+  fileSharing: nativeFileSharing,
   network: nativeNetwork,
   notifications: nativeNotifications,
+  passkeys: nativePasskeys,
   secureStorage: nativeSecureStorage,
   speechRecognition: nativeSpeechRecognition,
   speechSynthesis: nativeSpeechSynthesis,

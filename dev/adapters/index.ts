@@ -3,8 +3,10 @@ import { createFakeContacts } from './contacts';
 import { FakeDateTimeField } from './dateTimeField';
 import { createFakeDeviceCalendar } from './deviceCalendar';
 import { createFakeDialer } from './dialer';
+import { createFakeFileSharing } from './fileSharing';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
+import { createFakePasskeys } from './passkeys';
 import { createFakePushGateway } from './pushGateway';
 import { FakeSandboxView } from './sandboxView';
 import { createFakeSecureStorage } from './secureStorage';
@@ -18,7 +20,9 @@ export interface FakeAdapters extends Adapters {
   contacts: ReturnType<typeof createFakeContacts>;
   deviceCalendar: ReturnType<typeof createFakeDeviceCalendar>;
   dialer: ReturnType<typeof createFakeDialer>;
+  fileSharing: ReturnType<typeof createFakeFileSharing>;
   notifications: ReturnType<typeof createFakeNotifications>;
+  passkeys: ReturnType<typeof createFakePasskeys>;
   pushGateway: ReturnType<typeof createFakePushGateway>;
   secureStorage: ReturnType<typeof createFakeSecureStorage>;
   speechRecognition: ReturnType<typeof createFakeSpeechRecognition>;
@@ -32,8 +36,10 @@ export function createFakeAdapters(): FakeAdapters {
     contacts: createFakeContacts(),
     deviceCalendar: createFakeDeviceCalendar(),
     dialer: createFakeDialer(),
+    fileSharing: createFakeFileSharing(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    passkeys: createFakePasskeys(),
     pushGateway: createFakePushGateway(),
     secureStorage: createFakeSecureStorage(),
     speechRecognition: createFakeSpeechRecognition(),

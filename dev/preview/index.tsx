@@ -9,9 +9,12 @@ import { createFakeAdapters } from '../adapters';
 import { PREVIEW_PORT_OFFSET } from '../stack/ports';
 import { browserConnectivity } from './adapters/connectivity';
 import { BrowserDateTimeField } from './adapters/dateTimeField';
+import { browserFileSharing } from './adapters/fileSharing';
+import { browserPasskeys } from './adapters/passkeys';
 import { BrowserSandboxView } from './adapters/sandboxView';
 import { browserSecureStorage } from './adapters/secureStorage';
 import { createBrowserSpeechSynthesis } from './adapters/speechSynthesis';
+import { DialerOverlay } from './overlays/DialerOverlay';
 import { NotificationBanner } from './overlays/NotificationBanner';
 import { TypedSpeechOverlay } from './overlays/TypedSpeechOverlay';
 
@@ -19,7 +22,9 @@ const fakeAdapters = { ...createFakeAdapters(), speechSynthesis: createBrowserSp
 const adapters: Adapters = {
   ...fakeAdapters,
   connectivity: browserConnectivity,
+  fileSharing: browserFileSharing,
   network: nativeNetwork,
+  passkeys: browserPasskeys,
   secureStorage: browserSecureStorage,
   DateTimeField: BrowserDateTimeField,
   SandboxView: BrowserSandboxView,
@@ -37,6 +42,7 @@ function Preview(): ReactElement {
   return (
     <>
       <App adapters={adapters} apiUrl={apiUrl} />
+      <DialerOverlay dialer={fakeAdapters.dialer} />
       <NotificationBanner notifications={fakeAdapters.notifications} />
       <TypedSpeechOverlay speechRecognition={fakeAdapters.speechRecognition} />
     </>
