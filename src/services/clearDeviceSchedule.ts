@@ -1,5 +1,15 @@
 import type { Adapters } from '../adapters';
+import { disableCalendarCopies } from './schedule/calendarCopies';
+import { clearNotifications } from './schedule/notifications';
 
-export function clearDeviceSchedule(_adapters: Adapters): Promise<void> {
-  return Promise.resolve();
+/** Removes the user's alerts and calendar copies. A failure must not block sign-out or deletion. */
+export async function clearDeviceSchedule(adapters: Adapters): Promise<void> {
+  try {
+    await Promise.all([
+      clearNotifications(adapters.notifications),
+      disableCalendarCopies(adapters.deviceCalendar),
+    ]);
+  } catch (error) {
+    console.error('Failed to clear notifications or device calendar copies', error);
+  }
 }

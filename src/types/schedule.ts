@@ -1,7 +1,8 @@
 import type { Event, Reminder } from './api';
+import type { RegionalSettings } from './regionalSettings';
 
-export type EventItem = Required<Event> & { kind: 'event' };
-export type ReminderItem = Required<Reminder> & { kind: 'reminder' };
+export type EventItem = Event & { kind: 'event' };
+export type ReminderItem = Reminder & { kind: 'reminder' };
 export type ScheduleItem = EventItem | ReminderItem;
 
 export type ScheduleChanges = Partial<Omit<Event & Reminder, 'id'>>;
@@ -16,4 +17,12 @@ export interface Occurrence {
   item: ScheduleItem;
   start: number;
   end: number;
+}
+
+/** What notifications and device calendar copies are derived from. */
+export interface ScheduleSnapshot {
+  items: ScheduleItem[];
+  /** False while either list is not loaded. A missing item then says nothing about a deletion. */
+  isComplete: boolean;
+  settings: RegionalSettings;
 }

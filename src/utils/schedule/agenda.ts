@@ -39,6 +39,11 @@ function createEntry(item: ScheduleItem, start: number): AgendaEntry {
   return { item, start, end: start, dayNumber: 1, dayCount: 1, isTickDisabled: false };
 }
 
+// The id breaks ties, so that rows keep their order when an item is edited.
+function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
+  return first.start - second.start || (first.item.id < second.item.id ? -1 : 1);
+}
+
 function getDayIndex(instant: number, { now, timeZone }: AgendaOptions): number {
   const today = getDayStart(toWallClock(now, timeZone));
   return (getDayStart(toWallClock(instant, timeZone)) - today) / millisecondsInDay;
@@ -116,8 +121,8 @@ export function buildAgenda(items: ScheduleItem[], options: AgendaOptions): Agen
   }
 
   for (const entries of [agenda.overdue, agenda.later, ...agenda.days.map((day) => day.entries)]) {
-    entries.sort((first, second) => first.start - second.start);
+    entries.sort(compareEntries);
   }
-  agenda.past.sort((first, second) => second.start - first.start);
+  agenda.past.sort(compareEntries).reverse();
   return agenda;
 }
