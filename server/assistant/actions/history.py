@@ -1,4 +1,4 @@
-"""What the LLM is told about actions. Plain text works with every provider; tool messages do not."""
+"""What the LLM is told about actions, as plain text because providers differ on tool messages."""
 
 import json
 

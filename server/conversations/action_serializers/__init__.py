@@ -1,4 +1,4 @@
-"""The API's `Action` union. Stored `args` are sent as they are; the serializers give their schema."""
+"""The API's `Action` union. Stored `args` are sent unchanged; these serializers describe them."""
 
 from typing import Any
 

@@ -13,21 +13,26 @@ class RecurrenceReferenceField(serializers.JSONField):
     pass
 
 
-class ScheduleArgsSerializer(serializers.Serializer[Any]):
+class ItemOperationSerializer(serializers.Serializer[Any]):
     operation = serializers.ChoiceField([operation.value for operation in Operation])
-    targetId = serializers.UUIDField(allow_null=True, help_text="Null until a new item is saved.")
+    targetId = serializers.UUIDField(
+        source="target_id", allow_null=True, help_text="Null until a new item is saved."
+    )
 
 
-class ReminderValuesSerializer(serializers.Serializer[Any]):
-    text = serializers.CharField()
-    dueAt = serializers.DateTimeField(source="due_at")
-    timeZone = serializers.CharField(source="time_zone")
-    recurrence = RecurrenceReferenceField(allow_null=True)
-    isAlarm = serializers.BooleanField(source="is_alarm")
-    done = serializers.BooleanField()
+class ItemValuesSerializer(serializers.Serializer[Any]):
+    timeZone = serializers.CharField(source="timing.time_zone")
+    recurrence = RecurrenceReferenceField(source="timing.recurrence", allow_null=True)
 
 
-class SetReminderArgsSerializer(ScheduleArgsSerializer, ReminderValuesSerializer):
+class ReminderValuesSerializer(ItemValuesSerializer):
+    text = serializers.CharField(source="fields.text")
+    dueAt = serializers.DateTimeField(source="timing.start")
+    isAlarm = serializers.BooleanField(source="fields.is_alarm")
+    done = serializers.BooleanField(source="fields.done")
+
+
+class SetReminderArgsSerializer(ItemOperationSerializer, ReminderValuesSerializer):
     previous = ReminderValuesSerializer(allow_null=True, help_text="Null for a new reminder.")
 
 
@@ -36,14 +41,18 @@ class SetReminderActionSerializer(BaseActionSerializer):
     args = SetReminderArgsSerializer()
 
 
-class EventValuesSerializer(serializers.Serializer[Any]):
-    title = serializers.CharField()
-    start = serializers.DateTimeField()
-    end = serializers.DateTimeField(allow_null=True)
-    allDay = serializers.BooleanField(source="all_day")
-    timeZone = serializers.CharField(source="time_zone")
-    recurrence = RecurrenceReferenceField(allow_null=True)
-    alarmMinutesBefore = serializers.IntegerField(source="alarm_minutes_before", allow_null=True)
+class EventValuesSerializer(ItemValuesSerializer):
+    title = serializers.CharField(source="fields.title")
+    start = serializers.DateTimeField(source="timing.start")
+    end = serializers.DateTimeField(source="timing.end", allow_null=True)
+    allDay = serializers.BooleanField(source="timing.all_day")
+    alarmMinutesBefore = serializers.IntegerField(
+        source="fields.alarm_minutes_before", allow_null=True
+    )
+
+
+class EventChangeSerializer(ItemOperationSerializer, EventValuesSerializer):
+    previous = EventValuesSerializer(allow_null=True, help_text="Null for a new event.")
 
 
 class OverlappingEventSerializer(serializers.Serializer[Any]):
@@ -51,8 +60,7 @@ class OverlappingEventSerializer(serializers.Serializer[Any]):
     start = serializers.DateTimeField()
 
 
-class CreateEventArgsSerializer(ScheduleArgsSerializer, EventValuesSerializer):
-    previous = EventValuesSerializer(allow_null=True, help_text="Null for a new event.")
+class CreateEventArgsSerializer(EventChangeSerializer):
     overlaps = OverlappingEventSerializer(many=True)
 
 

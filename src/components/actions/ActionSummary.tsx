@@ -22,7 +22,7 @@ const STATUS_TONES: Record<ActionStatus, Tone> = {
 
 interface ActionSummaryProps {
   controller: ActionController;
-  onReview: () => void;
+  onReview?: () => void;
 }
 
 /** The compact card that stays in the transcript. */
@@ -35,7 +35,7 @@ export function ActionSummary({ controller, onReview }: ActionSummaryProps): Rea
   let footer: ReactNode = null;
   if (status === 'done') {
     footer = result;
-  } else if (status !== 'running' && outcomeSentence === undefined) {
+  } else if (onReview && status !== 'running' && outcomeSentence === undefined) {
     footer = <ActionLink label={t('review')} onPress={onReview} />;
   }
 

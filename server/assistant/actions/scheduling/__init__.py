@@ -1,0 +1,1 @@
+"""Logic that `set_reminder` and `create_event` share."""
