@@ -15,7 +15,16 @@ interface ActionPanelProps {
 /** A proposed action with its buttons: the content of the sheet, and of Talk Mode's card. */
 export function ActionPanel({ controller }: ActionPanelProps): ReactElement {
   const styles = useStyles();
-  const { status, icon, title, sentence, details = [], choices, warning, requestError } = controller;
+  const {
+    status,
+    icon,
+    title,
+    sentence,
+    details = [],
+    choices,
+    warning,
+    requestError,
+  } = controller;
 
   return (
     <View style={styles.panel}>
@@ -24,7 +33,11 @@ export function ActionPanel({ controller }: ActionPanelProps): ReactElement {
       ) : (
         <>
           <View style={styles.header}>
-            <IconCircle icon={icon} tone={status === 'unavailable' ? 'warning' : 'accent'} size={48} />
+            <IconCircle
+              icon={icon}
+              tone={status === 'unavailable' ? 'warning' : 'accent'}
+              size={48}
+            />
             <Text role="heading" variant="title" weight="semiBold" style={styles.title}>
               {title}
             </Text>

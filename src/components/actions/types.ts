@@ -9,13 +9,7 @@ import type { RegionalSettings } from '../../types/regionalSettings';
 type BlockedStatus = 'loading' | 'needsPermission' | 'unavailable';
 
 export type ActionStatus =
-  | BlockedStatus
-  | 'needsChoice'
-  | 'ready'
-  | 'running'
-  | 'done'
-  | 'cancelled'
-  | 'failed';
+  BlockedStatus | 'needsChoice' | 'ready' | 'running' | 'done' | 'cancelled' | 'failed';
 
 export interface ActionDetail {
   label: string;

@@ -1,7 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import timedelta
-from threading import Barrier
 
 import pytest
 from django.db import connection
@@ -13,6 +11,7 @@ from conversations.actions import ACTION_RESULT_TIMEOUT, ActionState
 from conversations.tests.factories import MessageFactory
 from core.changes import Change, Resource
 from core.errors import RateLimitError, ServiceUnavailableError
+from core.tests.concurrency import run_concurrently
 
 ROUTES = ["confirm", "cancel", "result"]
 
@@ -69,20 +68,11 @@ def test_repeated_confirm_executes_once(api_client, user, reminder_message):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_confirms_execute_once(user, reminder_message):
-    clients = [create_api_client(user) for _ in range(3)]
-    barrier = Barrier(len(clients))
+    responses = run_concurrently(
+        lambda: post_action(create_api_client(user), reminder_message, "confirm"), call_count=3
+    )
 
-    def confirm_action(client):
-        barrier.wait()
-        try:
-            return post_action(client, reminder_message, "confirm").json()["action"]["state"]
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(clients)) as executor:
-        states = list(executor.map(confirm_action, clients))
-
-    assert states == ["done"] * len(clients)
+    assert [response.json()["action"]["state"] for response in responses] == ["done"] * 3
     assert user.reminders.count() == 1
 
 

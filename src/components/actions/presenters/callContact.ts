@@ -52,7 +52,10 @@ function presentBlocker(lookup: ContactLookup): Partial<ActionPresentation> | nu
     };
   }
   if (result.numbers.length === 0) {
-    const shareMore = { label: i18n.t('actions:call.shareMore'), onPress: lookup.shareMoreContacts };
+    const shareMore = {
+      label: i18n.t('actions:call.shareMore'),
+      onPress: lookup.shareMoreContacts,
+    };
     return {
       blockedStatus: 'unavailable',
       icon: 'user-x',

@@ -28,5 +28,8 @@ export function describeTimeRange(
   if (allDay) {
     return i18n.t('actions:time.allDay', parts);
   }
-  return i18n.t(parts.time === parts.endTime ? 'actions:time.instant' : 'actions:time.range', parts);
+  return i18n.t(
+    parts.time === parts.endTime ? 'actions:time.instant' : 'actions:time.range',
+    parts,
+  );
 }
