@@ -1,15 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useOutboxEntries } from './useOutbox';
 import { type PagedQueryState, usePagedQuery } from './usePagedQuery';
-import { conversationsQuery } from '../services/conversations';
+import { conversationsQuery, fetchConversation } from '../services/conversations';
 import { sendMessageOperation } from '../services/outbox/messageOperations';
-import { applySendToConversations } from '../services/outbox/pendingMessages';
-import type { Conversation } from '../types/api';
+import {
+  applySendToConversations,
+  type ListedConversation,
+} from '../services/outbox/pendingMessages';
 
 /** Returns the conversations, newest first, including those whose first message is unsent. */
 export function useConversations(): PagedQueryState & {
-  conversations: Conversation[] | undefined;
+  conversations: ListedConversation[] | undefined;
 } {
   const { items, ...queryState } = usePagedQuery(conversationsQuery);
   const sendEntries = useOutboxEntries(sendMessageOperation);
@@ -21,4 +24,22 @@ export function useConversations(): PagedQueryState & {
   );
 
   return { conversations, ...queryState };
+}
+
+/** Returns one conversation. It is fetched only when the loaded pages of the list lack it. */
+export function useConversation(
+  conversationId: string,
+  { hasMessages }: { hasMessages: boolean },
+): ListedConversation | undefined {
+  const { conversations } = useConversations();
+  const listedConversation = conversations?.find(({ id }) => id === conversationId);
+
+  const { data: fetchedConversation } = useQuery({
+    queryKey: ['conversations', conversationId],
+    queryFn: ({ signal }) => fetchConversation(conversationId, signal),
+    persister: undefined,
+    enabled: hasMessages && !listedConversation,
+  });
+
+  return listedConversation ?? fetchedConversation;
 }

@@ -1,4 +1,4 @@
-import { listConversations } from './api/generated';
+import { getConversation, listConversations } from './api/generated';
 import type { Cache } from './Cache';
 import { createPagedQuery, flattenPages, mapPages } from './pagination';
 import type { Conversation, ReplyRequest } from '../types/api';
@@ -11,6 +11,13 @@ export const conversationsQuery = createPagedQuery(
   ['conversations'],
   async (cursor, signal) => (await listConversations({ query: { cursor }, signal })).data,
 );
+
+export async function fetchConversation(
+  conversationId: string,
+  signal: AbortSignal,
+): Promise<Conversation> {
+  return (await getConversation({ path: { conversationId }, signal })).data;
+}
 
 /** Returns the conversation as the server lists it after accepting `request`. */
 export function deriveConversation(

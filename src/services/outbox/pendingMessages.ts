@@ -4,10 +4,13 @@ import type { Conversation, Message, ReplyRequest } from '../../types/api';
 import { deriveConversation, omitConversation } from '../conversations';
 import { createUserMessage } from '../messages';
 
-export interface ChatMessage extends Message {
+interface UnsentState {
   /** The request that the server has yet to accept: waiting, or failed when it has an error. */
   outboxEntry?: OutboxEntry<ReplyRequest>;
 }
+
+export type ChatMessage = Message & UnsentState;
+export type ListedConversation = Conversation & UnsentState;
 
 /** Adds an unsent message to `messages`, which are ordered oldest first. */
 export function applySendToMessages(
@@ -17,7 +20,9 @@ export function applySendToMessages(
   const { payload: request, error } = outboxEntry;
   const messageIndex = messages.findIndex(({ id }) => id === request.messageId);
   if (messageIndex === -1) {
-    return [...messages, { ...createUserMessage(request), outboxEntry }];
+    const index = findInsertionIndex(messages, outboxEntry);
+    const unsentMessage = { ...createUserMessage(request), outboxEntry };
+    return [...messages.slice(0, index), unsentMessage, ...messages.slice(index)];
   }
 
   const isAccepted = messages.some(({ id }) => id === request.replyId);
@@ -43,11 +48,21 @@ export function applyStopToMessages(
 }
 
 export function applySendToConversations(
-  conversations: Conversation[],
-  { payload: request }: OutboxEntry<ReplyRequest>,
-): Conversation[] {
-  return [
-    deriveConversation(conversations, request),
-    ...omitConversation(conversations, request.conversationId),
-  ];
+  conversations: ListedConversation[],
+  outboxEntry: OutboxEntry<ReplyRequest>,
+): ListedConversation[] {
+  const conversation = deriveConversation(conversations, outboxEntry.payload);
+  return [{ ...conversation, outboxEntry }, ...omitConversation(conversations, conversation.id)];
+}
+
+// A failed message blocks no later one, so it stays at the time when it was written.
+function findInsertionIndex(
+  messages: ChatMessage[],
+  { payload, error }: OutboxEntry<ReplyRequest>,
+): number {
+  const laterMessageIndex = messages.findIndex(
+    ({ role, createdAt }) =>
+      role === 'user' && Date.parse(createdAt) > Date.parse(payload.composedAt),
+  );
+  return error && laterMessageIndex !== -1 ? laterMessageIndex : messages.length;
 }

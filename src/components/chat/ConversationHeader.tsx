@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStyles } from './ConversationHeader.styles';
+import { useConversationMenu } from '../../hooks/useConversationMenu';
+import { useConversation } from '../../hooks/useConversations';
+import { BarHeader, BrandMark, IconButton, Text } from '../shared';
+import { AutoSpeakButton } from '../voice/AutoSpeakButton';
+
+interface ConversationHeaderProps {
+  conversationId: string;
+  hasMessages: boolean;
+}
+
+export function ConversationHeader({
+  conversationId,
+  hasMessages,
+}: ConversationHeaderProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const conversation = useConversation(conversationId, { hasMessages });
+  const showMenu = useConversationMenu({ onDeleted: () => navigation.goBack() });
+
+  const buttons = (
+    <>
+      <IconButton
+        icon="headphones"
+        iconSize={20}
+        label={t('talk')}
+        onPress={() => navigation.navigate('TalkMode', { conversationId })}
+      />
+      <AutoSpeakButton />
+      {conversation && (
+        <IconButton
+          icon="more-vertical"
+          label={t('menu.open')}
+          onPress={() => showMenu(conversation)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <BarHeader trailing={buttons}>
+      <BrandMark size={36} />
+      <Text role="heading" weight="semiBold" numberOfLines={1} style={styles.title}>
+        {conversation?.title ?? t('newConversation')}
+      </Text>
+    </BarHeader>
+  );
+}

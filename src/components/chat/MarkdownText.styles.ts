@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { createUseStyles, fontFamilies, radius, spacing, typography } from '../../theme';
+
+const TABLE_COLUMN_WIDTH = 132;
+
+export const useStyles = createUseStyles(() => ({
+  blocks: { gap: spacing.sm },
+}));
+
+/** The keys are react-native-markdown-display's element names. */
+export const useElementStyles = createUseStyles(({ colors }) => {
+  const minorHeading = { fontFamily: fontFamilies.semiBold };
+  const listMarker = { minWidth: spacing.lg, marginEnd: spacing.sm, color: colors.textSecondary };
+  const tableCell = { width: TABLE_COLUMN_WIDTH, padding: spacing.sm };
+  const code = {
+    fontFamily: fontFamilies.monospace,
+    fontSize: typography.bodySmall.fontSize,
+    backgroundColor: colors.inset,
+  };
+  const codeBlock = { ...code, padding: spacing.md, borderRadius: radius.sm };
+
+  return {
+    body: { ...typography.body, color: colors.text },
+    paragraph: {},
+    heading1: typography.title,
+    heading2: typography.subtitle,
+    heading3: minorHeading,
+    heading4: minorHeading,
+    heading5: minorHeading,
+    heading6: minorHeading,
+    strong: { fontFamily: fontFamilies.semiBold },
+    link: { color: colors.accentText, textDecorationLine: 'underline' },
+    hardbreak: {},
+    hr: { height: 1, marginVertical: spacing.xs, backgroundColor: colors.border },
+    blockquote: {
+      gap: spacing.sm,
+      paddingStart: spacing.md,
+      borderStartWidth: 3,
+      borderColor: colors.accent,
+      color: colors.textSecondary,
+    },
+    bullet_list: { gap: spacing.xs },
+    bullet_list_icon: { ...listMarker, fontFamily: fontFamilies.semiBold, textAlign: 'center' },
+    bullet_list_content: { flexShrink: 1 },
+    ordered_list: { gap: spacing.xs },
+    ordered_list_icon: listMarker,
+    ordered_list_content: { flexShrink: 1 },
+    code_inline: code,
+    code_block: codeBlock,
+    fence: codeBlock,
+    table: typography.bodySmall,
+    tr: {
+      flexDirection: 'row',
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+    },
+    th: { ...tableCell, fontFamily: fontFamilies.semiBold, backgroundColor: colors.inset },
+    td: tableCell,
+  };
+});

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** Returns the last `value` that stayed unchanged for `delayMs`. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number): Value | undefined {
+  const [debouncedValue, setDebouncedValue] = useState<Value>();
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+
+  return debouncedValue;
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { createMessagesQuery } from '../../../services/messages';
+import { createEmptyPagedData } from '../../../services/pagination';
+import type { Message } from '../../../types/api';
+
+export function useStartConversation(): () => void {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+
+  return () => {
+    const conversationId = randomUUID();
+
+    // The conversation is known to be empty, so it opens without a request, offline too.
+    queryClient.setQueryData(
+      createMessagesQuery(conversationId).queryKey,
+      createEmptyPagedData<Message>(),
+    );
+    navigation.navigate('Conversation', { conversationId });
+  };
+}
