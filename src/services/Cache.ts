@@ -2,20 +2,12 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import {
-  type DataTag,
-  hashKey,
-  type InfiniteData,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { createQueryClient } from './queryClient';
+import { createQueryClient, type TypedQueryKey } from './queryClient';
 import type { UserStorage } from './storage/UserStorage';
 
 const ROW_KEY_PREFIX = 'query';
-
-type TypedQueryKey<Data> = DataTag<QueryKey, Data, Error>;
 
 /** One user's query client. Each query is stored in its own row and restored on first use. */
 export class Cache {
@@ -72,6 +64,17 @@ export class Cache {
     return rowKeys
       .map((rowKey) => JSON.parse(rowKey.slice(`${ROW_KEY_PREFIX}-`.length)) as QueryKey)
       .filter((queryKey) => queryKey[0] === resource);
+  }
+
+  /** Removes the stored queries of the resource's rows that are not in `ids` and not on screen. */
+  async removeUnlistedQueries(resource: string, ids: string[]): Promise<void> {
+    for (const queryKey of await this.getStoredQueryKeys(resource)) {
+      const [, id] = queryKey;
+      const isUnlisted = typeof id === 'string' && !ids.includes(id);
+      if (isUnlisted && !this.queryClient.getQueryCache().find({ queryKey, type: 'active' })) {
+        await this.removeQuery(queryKey);
+      }
+    }
   }
 
   /** Discards all data, and refetches the queries that are on screen. */

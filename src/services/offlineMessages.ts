@@ -9,25 +9,14 @@ export async function refreshOfflineMessages(
   cache: Cache,
   conversations: Conversation[],
 ): Promise<void> {
-  await removeUnlistedMessages(cache, conversations);
+  const conversationIds = conversations.map(({ id }) => id);
+  await cache.removeUnlistedQueries('messages', conversationIds);
 
-  for (const { id } of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
+  for (const id of conversationIds.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
     // With an infinite stale time, only a query that a live update invalidated is fetched again.
     await cache.queryClient.prefetchInfiniteQuery({
       ...createMessagesQuery(id),
       staleTime: Infinity,
     });
-  }
-}
-
-async function removeUnlistedMessages(cache: Cache, conversations: Conversation[]): Promise<void> {
-  const listedIds = new Set<unknown>(conversations.map(({ id }) => id));
-
-  for (const queryKey of await cache.getStoredQueryKeys('messages')) {
-    const [, conversationId] = queryKey;
-    const isOnScreen = cache.queryClient.getQueryCache().find({ queryKey })?.isActive();
-    if (!listedIds.has(conversationId) && !isOnScreen) {
-      await cache.removeQuery(queryKey);
-    }
   }
 }

@@ -1,10 +1,11 @@
 import {
-  type DataTag,
   type InfiniteData,
   infiniteQueryOptions,
   type QueryKey,
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
+
+import type { TypedQueryKey } from './queryClient';
 
 export interface Page<Item> {
   results: Item[];
@@ -21,7 +22,7 @@ export type PagedQuery<Item> = UseInfiniteQueryOptions<
   PagedData<Item>,
   QueryKey,
   Cursor
-> & { queryKey: DataTag<QueryKey, PagedData<Item>, Error> };
+> & { queryKey: TypedQueryKey<PagedData<Item>> };
 
 export function createPagedQuery<Item>(
   queryKey: QueryKey,

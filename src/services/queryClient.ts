@@ -1,8 +1,20 @@
-import { type DefaultOptions, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  type DataTag,
+  type DefaultOptions,
+  onlineManager,
+  QueryClient,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import { isRefusal } from './api/ApiError';
 
 const MAX_RETRY_COUNT = 1;
+
+export type TypedQueryKey<Data> = DataTag<QueryKey, Data, Error>;
+
+/** Return type of a function that builds its options with `queryOptions<Data>()`. */
+export type QueryDefinition<Data> = UseQueryOptions<Data> & { queryKey: TypedQueryKey<Data> };
 
 export function createQueryClient(queryDefaults?: DefaultOptions['queries']): QueryClient {
   // The default network mode pauses requests while offline: stored rows would not be restored,

@@ -22,7 +22,7 @@ export function useAutoScroll<Item>(sendId: string | undefined): AutoScroll<Item
   useEffect(() => {
     if (sendId) {
       isFollowingRef.current = true;
-      listRef.current?.scrollToEnd({ animated: false });
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
   }, [sendId]);
 

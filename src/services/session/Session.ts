@@ -49,7 +49,7 @@ export class Session extends Subscribable {
     signOut().catch(() => undefined);
 
     const { userStore } = this.state;
-    await Promise.all([this.endSession(), userStore?.removeUnsentData()]);
+    await Promise.all([this.endSession(), userStore?.removeLocalOnlyData()]);
   };
 
   close(): void {

@@ -7,7 +7,7 @@ import {
 } from './chunkedStorage';
 
 /** Raise an area's version when the format of its values changes: older ones are then not read. */
-const FORMAT_VERSIONS = { cache: 1, drafts: 1, outbox: 1, sync: 1 };
+const FORMAT_VERSIONS = { cache: 1, drafts: 1, outbox: 1, preferences: 1, sync: 1 };
 
 export type StorageArea = keyof typeof FORMAT_VERSIONS;
 
