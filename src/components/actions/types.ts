@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import type { ContactLookup } from '../../hooks/useContactLookup';
-import type { useRecurrenceDescription } from '../../hooks/useRecurrenceDescription';
 import type { IconName, LabeledAction } from '../../types/controls';
 import type { RegionalSettings } from '../../types/regionalSettings';
 
@@ -32,7 +31,6 @@ export interface ActionChoice {
 export interface PresenterContext {
   settings: RegionalSettings;
   now: Date;
-  describeRecurrence: ReturnType<typeof useRecurrenceDescription>;
   contactLookup: ContactLookup;
   selectedChoiceId: string | undefined;
 }

@@ -7,7 +7,6 @@ import { useActionCommands } from '../../hooks/useActionCommands';
 import { useContactLookup } from '../../hooks/useContactLookup';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useOutboxEntries } from '../../hooks/useOutbox';
-import { useRecurrenceDescription } from '../../hooks/useRecurrenceDescription';
 import { useRegionalSettings } from '../../hooks/useRegionalSettings';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { CALL_RESULT_OPERATION } from '../../services/outbox/callResultOperation';
@@ -25,7 +24,6 @@ export function useAction(message: ActionMessage = EMPTY_MESSAGE): ActionControl
   const context = {
     settings: useRegionalSettings(),
     now: useCurrentTime(),
-    describeRecurrence: useRecurrenceDescription(),
     contactLookup: useContactLookup(message.id, getProposedContactName(action)),
     selectedChoiceId: choiceIdsByMessage[message.id],
   };

@@ -1,5 +1,5 @@
 import { type ItemSummary, presentOperation } from './scheduleItem';
-import { describeTimeRange } from './scheduleTime';
+import { describeRepeat, describeTimeRange } from './scheduleTime';
 import { i18n } from '../../../i18n';
 import type { CreateEventAction, EventValues, OverlappingEvent } from '../../../types/api';
 import { formatTime } from '../../../utils/dateFormat';
@@ -28,13 +28,13 @@ export function presentCreateEvent(
 }
 
 function summarizeEvent(values: EventValues, context: PresenterContext): ItemSummary {
-  const { title, start, allDay, timeZone, recurrence, alarmMinutesBefore } = values;
+  const { title, alarmMinutesBefore } = values;
 
   return {
     kind: 'event',
     name: title,
     time: describeTimeRange(values, context),
-    repeat: recurrence && context.describeRecurrence(recurrence, start, allDay ? 'UTC' : timeZone),
+    repeat: describeRepeat(values, context),
     alert: alarmMinutesBefore === null ? null : describeAlarmOffset(alarmMinutesBefore),
   };
 }

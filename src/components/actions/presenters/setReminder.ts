@@ -1,5 +1,5 @@
 import { type ItemSummary, presentOperation } from './scheduleItem';
-import { describeTimeRange } from './scheduleTime';
+import { describeRepeat, describeTimeRange } from './scheduleTime';
 import { i18n } from '../../../i18n';
 import type { ReminderValues, SetReminderAction } from '../../../types/api';
 import type { ActionPresentation, PresenterContext } from '../types';
@@ -36,14 +36,15 @@ function presentCompletion({ text, done }: ReminderValues): ActionPresentation {
 }
 
 function summarizeReminder(values: ReminderValues, context: PresenterContext): ItemSummary {
-  const { text, dueAt, timeZone, recurrence, isAlarm } = values;
+  const { text, dueAt, isAlarm } = values;
+  const timing = { ...values, start: dueAt };
   const kind = isAlarm ? 'alarm' : 'reminder';
 
   return {
     kind,
     name: text,
-    time: describeTimeRange({ start: dueAt }, context),
-    repeat: recurrence && context.describeRecurrence(recurrence, dueAt, timeZone),
+    time: describeTimeRange(timing, context),
+    repeat: describeRepeat(timing, context),
     alert: i18n.t(`actions:${kind}.alert`),
   };
 }
