@@ -16,10 +16,10 @@ interface ScheduleItems {
   reload: () => void;
 }
 
-export function useScheduleItems(): ScheduleItems {
-  // useScheduleSync keeps both lists current, so opening a screen need not download them again.
-  const events = useQuery({ ...eventsQuery, refetchOnMount: false });
-  const reminders = useQuery({ ...remindersQuery, refetchOnMount: false });
+/** useScheduleSync keeps both lists current, so a screen need not download them when it opens. */
+export function useScheduleItems({ refetchOnMount = false } = {}): ScheduleItems {
+  const events = useQuery({ ...eventsQuery, refetchOnMount });
+  const reminders = useQuery({ ...remindersQuery, refetchOnMount });
   const entries = useOutboxEntries(scheduleWriteOperation);
 
   const items = useMemo(

@@ -17,7 +17,7 @@ export function useScheduleSync(): void {
   const adapters = useAdapters();
   const queryClient = useQueryClient();
   const settings = useRegionalSettings();
-  const { items, isComplete } = useScheduleItems();
+  const { items, isComplete } = useScheduleItems({ refetchOnMount: true });
 
   // These three only rerun the effect: the services read the phone's current state themselves.
   const { permission } = useNotificationPermission();
