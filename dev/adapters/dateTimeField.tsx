@@ -14,8 +14,8 @@ export function createTextBinding({ mode, value, onChange }: DateTimeFieldProps)
   const parts = { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 
   function setText(text: string): void {
-    const { date, time } = { ...parts, [mode]: text };
-    const nextValue = Date.parse(`${date}T${time}Z`);
+    const nextParts = { ...parts, [mode]: text };
+    const nextValue = Date.parse(`${nextParts.date}T${nextParts.time}Z`);
     if (!Number.isNaN(nextValue)) {
       onChange(nextValue);
     }

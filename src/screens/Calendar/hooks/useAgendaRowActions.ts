@@ -25,7 +25,7 @@ export function useAgendaRowActions(): AgendaRowActions {
       options: [
         { label: t('item.edit'), icon: 'edit-2', onSelect: () => openItem(item) },
         {
-          label: t('common:delete'),
+          label: item.recurrence ? t('item.deleteSeries') : t('common:delete'),
           icon: 'trash-2',
           isDestructive: true,
           onSelect: () => void deleteItem(item),
