@@ -51,13 +51,13 @@ def build_reply_request(
 
 
 def describe_context(context: RequestContext, *, text: str) -> list[str]:
-    local_time = context.composed_at.astimezone(context.time_zone)
+    clock_name = "24-hour" if context.uses_24_hour_clock else "12-hour"
     return [
         describe_apps(context),
         describe_devices(context, text=text),
         describe_schedule(context),
-        f"The user's locale is {context.user.locale}.",
-        f"The user's local time is {local_time:%A %Y-%m-%dT%H:%M} ({context.time_zone.key}).",
+        f"The user's locale is {context.user.locale}. In prose, write {clock_name} times.",
+        f"The user's local time is {context.local_time:%A %Y-%m-%dT%H:%M} ({context.time_zone}).",
     ]
 
 

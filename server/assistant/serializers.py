@@ -17,6 +17,7 @@ class ReplySerializer(serializers.Serializer[Any]):
     timeZone = TimeZoneField(source="time_zone")
     composedAt = InstantField(source="composed_at")
     inputMode = serializers.ChoiceField([mode.value for mode in InputMode], source="input_mode")
+    uses24HourClock = serializers.BooleanField(source="uses_24_hour_clock", default=True)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["reply_id"] == attrs["message_id"]:

@@ -20,3 +20,8 @@ class RequestContext:
     conversation_id: UUID
     time_zone: ZoneInfo
     composed_at: datetime
+    uses_24_hour_clock: bool = True
+
+    @property
+    def local_time(self) -> datetime:
+        return self.composed_at.astimezone(self.time_zone)

@@ -36,6 +36,7 @@ class ReplyStreamView(APIView):
                 message_id=fields["message_id"],
                 reply_id=fields["reply_id"],
                 content=fields["content"],
+                composed_at=fields["composed_at"],
             ),
             input_mode=InputMode(fields["input_mode"]),
             context=RequestContext(
@@ -43,6 +44,7 @@ class ReplyStreamView(APIView):
                 conversation_id=fields["conversation_id"],
                 time_zone=ZoneInfo(fields["time_zone"]),
                 composed_at=fields["composed_at"],
+                uses_24_hour_clock=fields["uses_24_hour_clock"],
             ),
         )
 

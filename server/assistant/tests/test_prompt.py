@@ -46,6 +46,12 @@ def test_only_voice_input_asks_for_a_short_reply(send_message, fake_llm, input_m
     assert ("one to three short sentences" in get_system_prompt(fake_llm)) is is_expected
 
 
+def test_prompt_names_the_phones_clock_format(send_message, fake_llm):
+    send_message(uses24HourClock=False)
+
+    assert "write 12-hour times" in get_system_prompt(fake_llm)
+
+
 def test_history_holds_the_last_twenty_messages(send_message, fake_llm, conversation):
     for index in range(12):
         create_turn(conversation, f"Question {index}", f"Answer {index}")

@@ -31,6 +31,12 @@ def test_stream_stores_both_messages(send_message, fake_llm):
     ) == [("user", "Name my cat", "done"), ("assistant", "Miso", "done")]
 
 
+def test_message_queued_offline_keeps_the_time_it_was_written(send_message):
+    send_message(composedAt="2026-03-01T09:00:00+00:00")
+
+    assert Message.objects.get(role="user").created_at.isoformat() == "2026-03-01T09:00:00+00:00"
+
+
 def test_database_holds_no_plaintext(send_message, fake_llm):
     fake_llm.queue_text("Try Miso")
 

@@ -43,7 +43,11 @@ def test_repeated_request_uses_no_quota(send_message, body, settings):
 
 def test_concurrent_duplicates_start_one_turn(transactional_db, user):
     request = TurnRequest(
-        conversation_id=uuid4(), message_id=uuid4(), reply_id=uuid4(), content="Hi"
+        conversation_id=uuid4(),
+        message_id=uuid4(),
+        reply_id=uuid4(),
+        content="Hi",
+        composed_at=timezone.now(),
     )
 
     turns = run_concurrently(lambda: start_turn(user=user, request=request), call_count=5)

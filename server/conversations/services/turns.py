@@ -1,6 +1,7 @@
 """A turn is one user message and the assistant's reply to it."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
@@ -31,6 +32,7 @@ class TurnRequest:
     message_id: UUID
     reply_id: UUID
     content: str
+    composed_at: datetime
 
 
 @dataclass(frozen=True)
@@ -89,6 +91,7 @@ def _append_turn(request: TurnRequest) -> Turn:
         role=MessageRole.USER,
         content=request.content,
         status=MessageStatus.DONE,
+        created_at=request.composed_at,
     )
     reply = _build_reply(message=message, reply_id=request.reply_id)
 

@@ -1,0 +1,1 @@
+"""Tests that run the server as separate processes."""
