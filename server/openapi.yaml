@@ -1844,6 +1844,12 @@ components:
           format: uuid
           nullable: true
           description: Null until a new item is saved.
+        timeZone:
+          type: string
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
         title:
           type: string
         start:
@@ -1855,12 +1861,6 @@ components:
           nullable: true
         allDay:
           type: boolean
-        timeZone:
-          type: string
-        recurrence:
-          allOf:
-          - $ref: '#/components/schemas/Recurrence'
-          nullable: true
         alarmMinutesBefore:
           type: integer
           nullable: true
@@ -2185,6 +2185,12 @@ components:
     EventValues:
       type: object
       properties:
+        timeZone:
+          type: string
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
         title:
           type: string
         start:
@@ -2196,12 +2202,6 @@ components:
           nullable: true
         allDay:
           type: boolean
-        timeZone:
-          type: string
-        recurrence:
-          allOf:
-          - $ref: '#/components/schemas/Recurrence'
-          nullable: true
         alarmMinutesBefore:
           type: integer
           nullable: true
@@ -2894,17 +2894,17 @@ components:
     ReminderValues:
       type: object
       properties:
-        text:
-          type: string
-        dueAt:
-          type: string
-          format: date-time
         timeZone:
           type: string
         recurrence:
           allOf:
           - $ref: '#/components/schemas/Recurrence'
           nullable: true
+        text:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
         isAlarm:
           type: boolean
         done:
@@ -2943,6 +2943,9 @@ components:
           - text
           - voice
           type: string
+        uses24HourClock:
+          type: boolean
+          default: true
       required:
       - composedAt
       - content
@@ -3010,17 +3013,17 @@ components:
           format: uuid
           nullable: true
           description: Null until a new item is saved.
-        text:
-          type: string
-        dueAt:
-          type: string
-          format: date-time
         timeZone:
           type: string
         recurrence:
           allOf:
           - $ref: '#/components/schemas/Recurrence'
           nullable: true
+        text:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
         isAlarm:
           type: boolean
         done:
