@@ -19,3 +19,5 @@ export interface RecognitionResult {
   transcript: string;
   failure: RecognitionFailure | null;
 }
+
+export type SpeechAccessBlocker = 'consentRequired' | 'permissionDenied';

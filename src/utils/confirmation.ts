@@ -7,35 +7,35 @@ export type Confirmation = 'yes' | 'no' | 'other';
 const SUBJECT = '(?:that|it|this|everything)';
 const SUBJECT_IS = `(?:${SUBJECT}(?:s| is| was|d be| would be| will be)|youre|you are)`;
 const SUBJECT_SEEMS = `(?:${SUBJECT} )?(?:all )?(?:sounds|looks|seems)`;
-const INTENSIFIER =
-  '(?:absolutely|actually|certainly|definitely|exactly|indeed|really|totally|very|just|all(?! right))';
-const APPROVAL = '(?:correct|right|true|good|great|perfect|fine|excellent|awesome|wonderful|nice)';
+const CERTAINTY = '(?:absolutely|certainly|definitely|exactly|indeed|totally)';
+const INTENSIFIER = `(?:${CERTAINTY}|actually|really|very|just|all(?! right))`;
+const PRAISE = '(?:good|great|fine|nice|perfect|excellent|awesome|wonderful)';
+const CORRECT = '(?:correct|right|true|accurate|affirmative|confirmed|approved|accepted|agreed)';
 const FOR_ME = '(?: (?:to|for|with|by) me)?';
 
 // "That's okay", "that's all right" and "I'm good" are absent because they often decline an offer.
 const AFFIRMATIVE_PHRASES = [
-  `(?:${SUBJECT_IS} |${SUBJECT_SEEMS} )?(?:${INTENSIFIER} )?${APPROVAL}(?: idea)?${FOR_ME}`,
-  `(?:${SUBJECT} )?(?:works|(?:will|would) (?:work|do)|suits me|makes sense)${FOR_ME}`,
-  `${SUBJECT_SEEMS} like a (?:good )?plan|spot on`,
-  `${SUBJECT_IS} (?:exactly )?(?:it|the one|what i (?:want|meant)|confirmed)`,
-  `(?:${SUBJECT_IS} a |(?:my|the) answer is )?yes|yeah|yea|yep|yup|uh huh|affirmative|ok|okay|alright|all right`,
-  'sure thing|for sure|sure|of course|certainly|definitely|absolutely|indeed|exactly',
-  '(?:i )?(?:confirm|agree|accept)(?: it| that)?|confirmed|agreed|accepted',
-  'you got it|(?:id|i would) like that',
-  'go ahead(?: and)?|go for it|go on|(?:lets )?do (?:it|that)|please do|proceed|continue',
+  `(?:${SUBJECT_IS} |${SUBJECT_SEEMS} )?(?:${INTENSIFIER} )?(?:${PRAISE}|${CORRECT})${FOR_ME}`,
+  `(?:${SUBJECT} )?(?:works|(?:will|would) (?:work|do))(?: fine| perfectly)?${FOR_ME}`,
+  `${SUBJECT_IS} (?:${INTENSIFIER} )?(?:it|the one|what i want|a yes)`,
+  `${SUBJECT_SEEMS} like a (?:good )?plan|you got it|(?:id|i would) like that`,
+  `yes|yeah|yea|yep|yup|uh huh|ok|okay|alright|all right|(?:for )?sure|of course|${CERTAINTY}`,
+  '(?:i )?(?:confirm|agree|accept)(?: it| that)?|i do',
+  '(?:please |lets )?(?:do|set|book) (?:it|that)(?: now)?|please do',
+  'go ahead(?: and)?|go for it|go on|proceed',
 ];
 
 const NEGATIVE_PHRASES = [
   `no way|(?:${SUBJECT_IS} a )?no|nope|nah|negative`,
-  `(?:${SUBJECT_IS} )?(?:${INTENSIFIER} )?(?:wrong|incorrect|false|not ${APPROVAL})`,
-  '(?:absolutely|definitely|certainly|of course) not|not now',
+  `(?:${SUBJECT_IS} )?(?:${INTENSIFIER} )?(?:wrong|incorrect|false|not ${CORRECT})`,
+  `(?:${CERTAINTY}|of course) not|not now`,
   '(?:cancel|forget)(?: it| that)?|never ?mind',
   '(?:dont|do not)(?: do it| do that)?',
 ];
 
 const NEUTRAL_PHRASES = [
-  '(?:thanks|thank you)(?: very much| so much| a lot)?|please|oh|ah|um|uh|well',
-  'i (?:think|believe)(?: so)?',
+  '(?:thanks|thank you)(?: very much| so much| a lot)?|please',
+  'oh|ah|um|uh|well|i think|i believe',
 ];
 
 /** True when `answer` has one of `phrases` and nothing else but neutral phrases. */

@@ -1,3 +1,29 @@
-export function AutoSpeakButton(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useVoiceSettings } from '../../hooks/useVoiceSettings';
+import { releaseAudioFocus } from '../../services/audioFocus';
+import { playHaptic } from '../../services/haptics';
+import { IconButton } from '../shared';
+
+export function AutoSpeakButton(): ReactElement {
+  const { t } = useTranslation('voice');
+  const { autoSpeak, updateSettings } = useVoiceSettings();
+
+  function toggleAutoSpeak(): void {
+    playHaptic('toggle');
+    updateSettings({ autoSpeak: !autoSpeak });
+    if (autoSpeak) releaseAudioFocus();
+  }
+
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={autoSpeak}
+      icon={autoSpeak ? 'volume-2' : 'volume-x'}
+      label={t('settings.autoSpeak')}
+      color={autoSpeak ? 'accentText' : 'text'}
+      onPress={toggleAutoSpeak}
+    />
+  );
 }

@@ -1,3 +1,30 @@
-export function ReadAloudButton(_props: { messageId: string; content: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHasAudioFocus } from '../../hooks/useHasAudioFocus';
+import { useReadAloud } from '../../hooks/useReadAloud';
+import { releaseAudioFocus } from '../../services/audioFocus';
+import type { Message } from '../../types/api';
+import { IconButton } from '../shared';
+
+const ICON_SIZE = 18;
+
+interface ReadAloudButtonProps {
+  message: Pick<Message, 'id' | 'content'>;
+}
+
+export function ReadAloudButton({ message }: ReadAloudButtonProps): ReactElement {
+  const { t } = useTranslation('voice');
+  const { readMessage } = useReadAloud();
+  const isReading = useHasAudioFocus(message.id);
+
+  return (
+    <IconButton
+      icon={isReading ? 'square' : 'volume-2'}
+      iconSize={ICON_SIZE}
+      label={isReading ? t('readAloud.stop') : t('readAloud.start')}
+      color={isReading ? 'accentText' : 'textSecondary'}
+      onPress={isReading ? releaseAudioFocus : () => void readMessage(message)}
+    />
+  );
 }

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import { getAudioFocusOwnerId, subscribeToAudioFocus } from '../services/audioFocus';
+
+export function useHasAudioFocus(ownerId: string): boolean {
+  return useSyncExternalStore(subscribeToAudioFocus, () => getAudioFocusOwnerId() === ownerId);
+}

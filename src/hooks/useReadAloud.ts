@@ -1,0 +1,45 @@
+import { getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from './useCurrentUser';
+import type { Utterance } from '../adapters/speechSynthesis';
+import { useAdapters } from '../contexts/AdaptersProvider';
+import { useOverlays } from '../contexts/OverlayContext';
+import { acquireAudioFocus, releaseAudioFocus } from '../services/audioFocus';
+import type { Message } from '../types/api';
+import { guessLanguageCode } from '../utils/speechLanguage';
+import { getSpokenSentences } from '../utils/speechText';
+
+interface ReadAloud {
+  playUtterances: (ownerId: string, utterances: Utterance[]) => Promise<void>;
+  /** Holds the audio focus under the message's id while it plays. */
+  readMessage: (message: Pick<Message, 'id' | 'content'>) => Promise<void>;
+}
+
+export function useReadAloud(): ReadAloud {
+  const { t } = useTranslation('voice');
+  const { speechSynthesis } = useAdapters();
+  const { showToast } = useOverlays();
+  const { ttsRate } = useCurrentUser();
+
+  async function playUtterances(ownerId: string, utterances: Utterance[]): Promise<void> {
+    const signal = acquireAudioFocus(ownerId);
+
+    for (const utterance of utterances) {
+      const outcome = await speechSynthesis.speak(utterance, signal);
+      if (signal.aborted) return;
+      if (outcome === 'failed') showToast({ message: t('readAloud.failed') });
+      if (outcome !== 'completed') break;
+    }
+    releaseAudioFocus();
+  }
+
+  function readMessage({ id, content }: Pick<Message, 'id' | 'content'>): Promise<void> {
+    const sentences = getSpokenSentences(content, { isComplete: true });
+    const languageCode = guessLanguageCode(sentences.join(' '), getLocales()[0].languageTag);
+    const utterances = sentences.map((text) => ({ text, languageCode, rate: ttsRate }));
+    return playUtterances(id, utterances);
+  }
+
+  return { playUtterances, readMessage };
+}

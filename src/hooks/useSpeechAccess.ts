@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { useAppForeground } from './useAppForeground';
+import { useCurrentUser } from './useCurrentUser';
+import { useAdapters } from '../contexts/AdaptersProvider';
+import { readSpeechConsent, writeSpeechConsent } from '../services/speechConsent';
+import type { Recognizer, SpeechAccessBlocker } from '../types/speech';
+
+export interface SpeechAccess {
+  blocker: SpeechAccessBlocker | null;
+  requestAccess: () => Promise<void>;
+  grantConsent: () => Promise<void>;
+  dismissBlocker: () => void;
+}
+
+/** Obtains consent and permission, in that order, and then calls `onGranted`. */
+export function useSpeechAccess(
+  languageTag: string,
+  onGranted: (recognizer: Recognizer) => void,
+): SpeechAccess {
+  const { speechRecognition } = useAdapters();
+  const user = useCurrentUser();
+  const [blocker, setBlocker] = useState<SpeechAccessBlocker | null>(null);
+
+  async function findBlocker(recognizer: Recognizer): Promise<SpeechAccessBlocker | null> {
+    if (!recognizer.isOnDevice && !(await readSpeechConsent(user.id))) return 'consentRequired';
+
+    const permission = await speechRecognition.requestPermission(recognizer);
+    return permission === 'granted' ? null : 'permissionDenied';
+  }
+
+  async function requestAccess(): Promise<void> {
+    const recognizer = await speechRecognition.findRecognizer(languageTag);
+    const currentBlocker = await findBlocker(recognizer);
+
+    setBlocker(currentBlocker);
+    if (!currentBlocker) onGranted(recognizer);
+  }
+
+  async function grantConsent(): Promise<void> {
+    await writeSpeechConsent(user.id, true);
+    await requestAccess();
+  }
+
+  // Closing a system prompt also counts as a return to the foreground, so this must not prompt.
+  async function recheckPermission(): Promise<void> {
+    const recognizer = await speechRecognition.findRecognizer(languageTag);
+    if ((await speechRecognition.getPermission(recognizer)) === 'granted') await requestAccess();
+  }
+
+  useAppForeground(() => {
+    if (blocker === 'permissionDenied') void recheckPermission();
+  });
+
+  return { blocker, requestAccess, grantConsent, dismissBlocker: () => setBlocker(null) };
+}

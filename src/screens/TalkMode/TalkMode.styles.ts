@@ -1,0 +1,15 @@
+import { createUseStyles, spacing } from '../../theme';
+
+export const useStyles = createUseStyles(({ colors }) => ({
+  content: { flexGrow: 1 },
+  exitArea: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
+  },
+  card: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  actionCard: { borderWidth: 1, borderColor: colors.border },
+}));
