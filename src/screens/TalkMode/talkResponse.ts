@@ -18,31 +18,30 @@ export function buildFixedResponse(
   return { key: sentences.join(' '), kind, sentences, isComplete: true };
 }
 
-export function buildActionResponse(action: ActionController): TalkResponse {
-  const { requestError, sentence, warning } = action;
+function buildQuestion(action: ActionController, prompts: (string | undefined)[]): TalkResponse {
+  const { requestError, sentence, submittedAt } = action;
+  const response = buildFixedResponse('question', [requestError, sentence, ...prompts]);
 
+  // A second attempt can fail with the same text, which must be spoken again.
+  return requestError ? { ...response, key: `${submittedAt} ${response.key}` } : response;
+}
+
+function describeChoice(choice: ActionChoice, index: number): string {
+  return i18n.t('voice:response.choice', { position: index + 1, label: getChoiceLabel(choice) });
+}
+
+export function buildActionResponse(action: ActionController): TalkResponse {
   switch (action.status) {
     case 'loading':
     case 'running':
       return { key: action.status, kind: 'statement', sentences: [], isComplete: false };
     case 'needsPermission':
     case 'unavailable':
-      return buildFixedResponse('statement', [sentence]);
+      return buildFixedResponse('statement', [action.sentence]);
     case 'needsChoice':
-      return buildFixedResponse('question', [
-        requestError,
-        sentence,
-        ...action.choices.map((choice, index) =>
-          i18n.t('voice:response.choice', { position: index + 1, label: getChoiceLabel(choice) }),
-        ),
-      ]);
+      return buildQuestion(action, action.choices.map(describeChoice));
     case 'ready':
-      return buildFixedResponse('question', [
-        requestError,
-        sentence,
-        warning,
-        i18n.t('voice:response.confirmationPrompt'),
-      ]);
+      return buildQuestion(action, [action.warning, i18n.t('voice:response.confirmationPrompt')]);
     case 'done':
     case 'cancelled':
     case 'failed':

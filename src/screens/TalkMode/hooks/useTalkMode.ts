@@ -33,6 +33,8 @@ export function useTalkMode(conversationId: string): TalkMode {
   const action = useTalkResponse(conversationId, state.replyId, dispatch);
 
   function submitMessage(transcript: string): void {
+    if (action?.status === 'unavailable') action.cancel();
+
     dispatch({ type: 'messageSubmitted' });
     sendMessage(transcript, 'voice').then(
       (replyId) => dispatch({ type: 'messageQueued', replyId }),

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+
+import { expectNoSeriousAxeViolations } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { resumeReply, scriptReply } from './support/llm';
+import { createApiContext, signIn } from './support/signIn';
+import { HUB_URL } from './support/urls';
+
+async function openTalkMode(page: Page) {
+  await page.getByRole('button', { name: 'Talk', exact: true }).click();
+}
+
+async function speakToApp(page: Page, transcript: string) {
+  const microphone = page.getByRole('textbox', { name: 'Preview microphone' });
+  await microphone.fill(transcript);
+  await microphone.press('Enter');
+}
+
+function getSpokenText(page: Page) {
+  return page.evaluate(() => window.fakeAdapters.speechSynthesis.getSpokenTexts().join(' '));
+}
+
+function getScheduledNotifications(page: Page) {
+  return page.evaluate(() => window.fakeAdapters.notifications.getScheduled());
+}
+
+test('acceptance check 3: Reminder by voice', async ({ page, email }) => {
+  await page.clock.install();
+  await signIn(page, email);
+  await openTalkMode(page);
+  const dueAt = await page.evaluate(() => new Date().setHours(24 + 8, 0, 0, 0));
+
+  await speakToApp(page, 'remind me to water plants tomorrow at 8');
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
+  await expect.poll(() => getSpokenText(page)).toMatch(/water plants.* at 0?8:00/i);
+  expect(await getScheduledNotifications(page)).toEqual([]);
+
+  await speakToApp(page, 'yes');
+  await expect.poll(() => getSpokenText(page)).toMatch(/is set for/);
+  await speakToApp(page, 'stop');
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(page.getByRole('checkbox', { name: /water plants/i })).toBeVisible();
+  await expect.poll(() => getScheduledNotifications(page)).toHaveLength(1);
+
+  const notification = page.getByRole('alert', { name: 'Notification' });
+  await page.clock.pauseAt(dueAt - 1_000);
+  await expect(notification).toBeHidden();
+  await page.clock.runFor(1_000);
+  await expect(notification).toContainText(/water plants/i);
+});
+
+test('calls a contact by voice alone', async ({ page, email }) => {
+  const getDialedNumbers = () => page.evaluate(() => window.fakeAdapters.dialer.openedNumbers);
+  await signIn(page, email);
+  await openTalkMode(page);
+
+  await speakToApp(page, 'call Sam');
+  await expect.poll(() => getSpokenText(page)).toContain('Call Sam Test');
+  expect(await getDialedNumbers()).toEqual([]);
+  await speakToApp(page, 'yes please');
+
+  await expect.poll(getDialedNumbers).toEqual(['+12025550143']);
+});
+
+test('turns on a light by voice alone', async ({ page, email, request }) => {
+  const token = `demo-${email}`;
+  const api = await createApiContext(email);
+  await expect(await api.put('/home/link', { data: { baseUrl: HUB_URL, token } })).toBeOK();
+  await signIn(page, email);
+  await page.getByRole('tab', { name: 'Smart Home' }).click();
+  const tileSwitch = page.getByRole('switch', { name: 'Kitchen light' });
+  await expect(tileSwitch).not.toBeChecked();
+  await openTalkMode(page);
+
+  await speakToApp(page, 'turn on the kitchen light');
+  await speakToApp(page, 'go ahead');
+  await speakToApp(page, 'stop');
+
+  const hubResponse = await request.get(`${HUB_URL}/devices`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  expect(await hubResponse.json()).toContainEqual(
+    expect.objectContaining({ name: 'Kitchen light', state: 'on' }),
+  );
+  await expect(tileSwitch).toBeChecked();
+});
+
+test('speaks the first sentence before the stream ends', async ({ page, email }) => {
+  const prompt = 'Why do owls hunt at night';
+  await scriptReply(prompt, {
+    text: 'Owls see well in the dark. Their',
+    textAfterPause: ' prey does not.',
+  });
+  await signIn(page, email);
+  await openTalkMode(page);
+
+  await speakToApp(page, prompt);
+  await expect.poll(() => getSpokenText(page)).toBe('Owls see well in the dark.');
+
+  await resumeReply(prompt);
+  await expect
+    .poll(() => getSpokenText(page))
+    .toBe('Owls see well in the dark. Their prey does not.');
+});
+
+test('Talk Mode has no serious accessibility violation', async ({ page, email }) => {
+  await signIn(page, email);
+  await openTalkMode(page);
+
+  await speakToApp(page, 'call Alex');
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Listening' })).toBeVisible();
+
+  await expectNoSeriousAxeViolations(page);
+});
