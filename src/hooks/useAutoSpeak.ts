@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { useCurrentUser } from './useCurrentUser';
@@ -8,18 +9,26 @@ import { useScreenExit } from './useScreenExit';
 import { getAudioFocusOwnerId, releaseAudioFocus } from '../services/audioFocus';
 import type { Message } from '../types/api';
 
-/** Reads each finished reply once if auto-speak is on, and ends the screen's audio on exit. */
-export function useAutoSpeak(finishedReply: Message | null): void {
+/** Reads a reply that finishes while the screen is focused, and ends all reading on exit. */
+export function useAutoSpeak(latestMessage: Message | undefined): void {
   const { autoSpeak } = useCurrentUser();
   const { readMessage } = useReadAloud();
+  const isFocused = useIsFocused();
+  const isAwaitingReply = latestMessage?.role === 'user' || latestMessage?.status === 'streaming';
+  const wasAwaitingReplyRef = useRef(false);
 
-  const readFinishedReply = useEffectEvent(() => {
-    if (!autoSpeak || !finishedReply) return;
+  const handleAwaitingChange = useEffectEvent(() => {
+    const hasReplyFinished = wasAwaitingReplyRef.current && latestMessage?.status === 'done';
+    // A request made while Talk Mode covers this screen is answered there.
+    wasAwaitingReplyRef.current = isAwaitingReply && isFocused;
 
+    const isVisible = isFocused && AppState.currentState !== 'background';
     const isDictating = getAudioFocusOwnerId() === DICTATION_OWNER_ID;
-    if (!isDictating && AppState.currentState !== 'background') void readMessage(finishedReply);
+    if (autoSpeak && hasReplyFinished && isVisible && !isDictating) {
+      void readMessage(latestMessage.id, latestMessage.content);
+    }
   });
 
-  useEffect(() => readFinishedReply(), [finishedReply?.id]);
+  useEffect(() => handleAwaitingChange(), [isAwaitingReply]);
   useScreenExit(releaseAudioFocus);
 }

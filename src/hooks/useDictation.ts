@@ -14,14 +14,20 @@ import type { RecognitionResult, Recognizer } from '../types/speech';
 
 export const DICTATION_OWNER_ID = 'dictation';
 
+export interface DictationTarget {
+  value: string;
+  onChangeText: (text: string) => void;
+  maxLength: number;
+}
+
 interface Dictation {
   access: SpeechAccess;
   isDictating: boolean;
   toggleDictation: () => void;
 }
 
-/** Appends one utterance, in the device's language, to `text`. */
-export function useDictation(text: string, onChangeText: (text: string) => void): Dictation {
+/** Appends one utterance, in the device's language, to `value`. */
+export function useDictation({ value, onChangeText, maxLength }: DictationTarget): Dictation {
   const { t } = useTranslation('voice');
   const { speechRecognition } = useAdapters();
   const { showToast } = useOverlays();
@@ -31,8 +37,8 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
   const dictatedTextsRef = useRef(new Set<string>());
 
   function handleTranscript(transcript: string): void {
-    const separator = /\S$/.test(text) ? ' ' : '';
-    const dictatedText = text + separator + transcript;
+    const separator = /\S$/.test(value) ? ' ' : '';
+    const dictatedText = (value + separator + transcript).slice(0, maxLength);
 
     dictatedTextsRef.current.add(dictatedText);
     onChangeText(dictatedText);
@@ -44,7 +50,7 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
   }
 
   function startDictation(recognizer: Recognizer): void {
-    dictatedTextsRef.current = new Set([text]);
+    dictatedTextsRef.current = new Set([value]);
     playHaptic('listen');
 
     const signal = acquireAudioFocus(DICTATION_OWNER_ID);
@@ -65,8 +71,8 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
 
   // After typing or sending, a later transcript would bring the previous text back.
   useEffect(() => {
-    if (isDictating && !dictatedTextsRef.current.has(text)) releaseAudioFocus();
-  }, [isDictating, text]);
+    if (isDictating && !dictatedTextsRef.current.has(value)) releaseAudioFocus();
+  }, [isDictating, value]);
 
   useScreenExit(releaseAudioFocus);
 

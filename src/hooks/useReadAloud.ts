@@ -6,14 +6,13 @@ import type { Utterance } from '../adapters/speechSynthesis';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useOverlays } from '../contexts/OverlayContext';
 import { acquireAudioFocus, releaseAudioFocus } from '../services/audioFocus';
-import type { Message } from '../types/api';
 import { guessLanguageCode } from '../utils/speechLanguage';
 import { getSpokenSentences } from '../utils/speechText';
 
 interface ReadAloud {
   playUtterances: (ownerId: string, utterances: Utterance[]) => Promise<void>;
   /** Holds the audio focus under the message's id while it plays. */
-  readMessage: (message: Pick<Message, 'id' | 'content'>) => Promise<void>;
+  readMessage: (messageId: string, content: string) => Promise<void>;
 }
 
 export function useReadAloud(): ReadAloud {
@@ -34,11 +33,11 @@ export function useReadAloud(): ReadAloud {
     releaseAudioFocus();
   }
 
-  function readMessage({ id, content }: Pick<Message, 'id' | 'content'>): Promise<void> {
+  function readMessage(messageId: string, content: string): Promise<void> {
     const sentences = getSpokenSentences(content, { isComplete: true });
     const languageCode = guessLanguageCode(sentences.join(' '), getLocales()[0].languageTag);
     const utterances = sentences.map((text) => ({ text, languageCode, rate: ttsRate }));
-    return playUtterances(id, utterances);
+    return playUtterances(messageId, utterances);
   }
 
   return { playUtterances, readMessage };

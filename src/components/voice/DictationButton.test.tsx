@@ -18,7 +18,7 @@ function Composer() {
   return (
     <>
       <TextInput aria-label="Message" value={text} onChangeText={setText} />
-      <DictationButton text={text} onChangeText={setText} />
+      <DictationButton value={text} onChangeText={setText} maxLength={12} />
     </>
   );
 }
@@ -43,6 +43,14 @@ it('appends the latest transcript to the existing text', async () => {
   act(() => speechRecognition.emitUtterance('Welt'));
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hallo Welt');
+});
+
+it('cuts the text at the maximum length', async () => {
+  const speechRecognition = await startDictation();
+
+  act(() => speechRecognition.emitUtterance('schöne Welt'));
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hallo schöne');
 });
 
 it('stops on a second press and keeps the text', async () => {

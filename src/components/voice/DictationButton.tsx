@@ -2,19 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpeechAccessCard } from './SpeechAccessCard';
-import { useDictation } from '../../hooks/useDictation';
+import { useDictation, type DictationTarget } from '../../hooks/useDictation';
 import { useTheme } from '../../theme';
 import { IconButton, Sheet } from '../shared';
 
-interface DictationButtonProps {
-  text: string;
-  onChangeText: (text: string) => void;
-}
-
-export function DictationButton({ text, onChangeText }: DictationButtonProps): ReactElement {
+export function DictationButton(target: DictationTarget): ReactElement {
   const { t } = useTranslation('voice');
   const { colors } = useTheme();
-  const { access, isDictating, toggleDictation } = useDictation(text, onChangeText);
+  const { access, isDictating, toggleDictation } = useDictation(target);
 
   return (
     <>

@@ -1,15 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { ReadAloudButton } from './ReadAloudButton';
-import { buildMessage } from '../../../dev/testing/builders';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { waitForSpeech } from '../../../dev/testing/talkMode';
 
 async function startReadingFirstReply() {
   const { adapters } = await renderWithProviders(
     <>
-      <ReadAloudButton message={buildMessage({ content: 'Cats purr. They **nap**.' })} />
-      <ReadAloudButton message={buildMessage({ content: 'Dogs bark.' })} />
+      <ReadAloudButton messageId="first" content="Cats purr. They **nap**." />
+      <ReadAloudButton messageId="second" content="Dogs bark." />
     </>,
   );
   adapters.speechSynthesis.endsAutomatically = false;

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useHasAudioFocus } from '../../hooks/useHasAudioFocus';
 import { useReadAloud } from '../../hooks/useReadAloud';
 import { releaseAudioFocus } from '../../services/audioFocus';
-import type { Message } from '../../types/api';
 import { IconButton } from '../shared';
 
 const ICON_SIZE = 18;
 
 interface ReadAloudButtonProps {
-  message: Pick<Message, 'id' | 'content'>;
+  messageId: string;
+  content: string;
 }
 
-export function ReadAloudButton({ message }: ReadAloudButtonProps): ReactElement {
+export function ReadAloudButton({ messageId, content }: ReadAloudButtonProps): ReactElement {
   const { t } = useTranslation('voice');
   const { readMessage } = useReadAloud();
-  const isReading = useHasAudioFocus(message.id);
+  const isReading = useHasAudioFocus(messageId);
 
   return (
     <IconButton
@@ -24,7 +24,7 @@ export function ReadAloudButton({ message }: ReadAloudButtonProps): ReactElement
       iconSize={ICON_SIZE}
       label={isReading ? t('readAloud.stop') : t('readAloud.start')}
       color={isReading ? 'accentText' : 'textSecondary'}
-      onPress={isReading ? releaseAudioFocus : () => void readMessage(message)}
+      onPress={isReading ? releaseAudioFocus : () => void readMessage(messageId, content)}
     />
   );
 }

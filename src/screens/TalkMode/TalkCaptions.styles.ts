@@ -9,6 +9,6 @@ export const useStyles = createUseStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.lg,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.surface,
   },
 }));

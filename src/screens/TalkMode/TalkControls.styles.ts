@@ -3,7 +3,6 @@ import { createUseStyles, shadows, spacing } from '../../theme';
 export const useStyles = createUseStyles(({ colors }) => ({
   container: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
-  sideButton: { backgroundColor: colors.inset },
   microphone: { boxShadow: shadows.accent },
   openMicrophone: { backgroundColor: colors.error },
 }));

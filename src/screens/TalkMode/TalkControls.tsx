@@ -36,7 +36,7 @@ export function TalkControls({
           icon="x"
           label={t('talkMode.close')}
           size={SIDE_BUTTON_SIZE}
-          style={styles.sideButton}
+          variant="surface"
           onPress={onClose}
         />
         <IconButton
@@ -52,7 +52,7 @@ export function TalkControls({
           icon="skip-forward"
           label={t('talkMode.skip')}
           size={SIDE_BUTTON_SIZE}
-          style={styles.sideButton}
+          variant="surface"
           disabled={!isResponding(phase)}
           onPress={onSkip}
         />

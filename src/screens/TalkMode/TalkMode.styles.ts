@@ -1,6 +1,6 @@
 import { createUseStyles, spacing } from '../../theme';
 
-export const useStyles = createUseStyles(({ colors }) => ({
+export const useStyles = createUseStyles(() => ({
   content: { flexGrow: 1 },
   exitArea: {
     flexGrow: 1,
@@ -11,5 +11,4 @@ export const useStyles = createUseStyles(({ colors }) => ({
     paddingVertical: spacing.lg,
   },
   card: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  actionCard: { borderWidth: 1, borderColor: colors.border },
 }));

@@ -4,13 +4,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 
 import { useTalkMode } from './hooks/useTalkMode';
+import { TalkActionCard } from './TalkActionCard';
 import { TalkCaptions } from './TalkCaptions';
 import { TalkControls } from './TalkControls';
 import { useStyles } from './TalkMode.styles';
 import { isActive } from './talkReducer';
 import { TalkStatus } from './TalkStatus';
-import { ActionPanel } from '../../components/actions/ActionPanel';
-import { Card, FadeIn, Screen } from '../../components/shared';
+import { FadeIn, Screen } from '../../components/shared';
 import { SpeechAccessCard } from '../../components/voice/SpeechAccessCard';
 import type { AppStackScreenProps } from '../../types/navigation';
 
@@ -34,7 +34,7 @@ export function TalkModeScreen({
   }
 
   return (
-    <Screen background="surface" edges={['top', 'bottom']}>
+    <Screen edges={['top', 'bottom']}>
       {isActive(state.phase) && <KeepAwake />}
 
       <ScrollView
@@ -50,9 +50,7 @@ export function TalkModeScreen({
 
         {action && (
           <FadeIn style={styles.card}>
-            <Card style={styles.actionCard}>
-              <ActionPanel controller={action} />
-            </Card>
+            <TalkActionCard action={action} />
           </FadeIn>
         )}
         {access.blocker && (
