@@ -4,7 +4,7 @@ import { useAutoSpeak } from './useAutoSpeak';
 import { createFakeApi } from '../../dev/api';
 import { buildMessage } from '../../dev/testing/builders';
 import { renderWithProviders } from '../../dev/testing/render';
-import { waitForMicrophone } from '../../dev/testing/talkMode';
+import { waitForMicrophone } from '../../dev/testing/speech';
 import { AutoSpeakButton } from '../components/voice/AutoSpeakButton';
 import { DictationButton } from '../components/voice/DictationButton';
 

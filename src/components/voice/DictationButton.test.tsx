@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { DictationButton } from './DictationButton';
 import { emitAppState } from '../../../dev/testing/appState';
 import { renderWithProviders } from '../../../dev/testing/render';
-import { waitForMicrophone } from '../../../dev/testing/talkMode';
+import { waitForMicrophone } from '../../../dev/testing/speech';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),

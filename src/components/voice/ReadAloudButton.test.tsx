@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { ReadAloudButton } from './ReadAloudButton';
 import { renderWithProviders } from '../../../dev/testing/render';
-import { waitForSpeech } from '../../../dev/testing/talkMode';
+import { waitForSpeech } from '../../../dev/testing/speech';
 
 async function startReadingFirstReply() {
   const { adapters } = await renderWithProviders(

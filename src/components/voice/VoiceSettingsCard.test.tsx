@@ -6,8 +6,8 @@ import { createErrorResponse } from '../../../dev/api/responses';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { readSpeechConsent, writeSpeechConsent } from '../../services/speechConsent';
 
-function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+async function toggleSwitch(name) {
+  await userEvent.press(screen.getByRole('switch', { name }));
 }
 
 it('saves the speech speed to the account', async () => {
@@ -31,7 +31,7 @@ it('plays the sample at the saved speed', async () => {
 it('saves auto-speak to the account', async () => {
   const { api } = await renderWithProviders(<VoiceSettingsCard />);
 
-  setSwitch('Auto-speak', true);
+  await toggleSwitch('Auto-speak');
 
   await waitFor(() => expect(api.rows.user.autoSpeak).toBe(true));
 });
@@ -40,9 +40,9 @@ it('reverts a change that the server does not accept', async () => {
   const { api } = await renderWithProviders(<VoiceSettingsCard />);
   api.intercept('PATCH /me', () => createErrorResponse(500, 'server_error'));
 
-  setSwitch('Auto-speak', true);
+  await toggleSwitch('Auto-speak');
 
-  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(await screen.findByText(/not answering/)).toBeOnTheScreen();
   expect(
     await screen.findByRole('switch', { name: 'Auto-speak', checked: false }),
   ).toBeOnTheScreen();
@@ -54,7 +54,7 @@ it('withdraws consent to network recognition', async () => {
   await renderWithProviders(<VoiceSettingsCard />, { api });
   await screen.findByRole('switch', { name: 'Online speech recognition', checked: true });
 
-  setSwitch('Online speech recognition', false);
+  await toggleSwitch('Online speech recognition');
 
   await waitFor(async () => expect(await readSpeechConsent(api.rows.user.id)).toBe(false));
 });

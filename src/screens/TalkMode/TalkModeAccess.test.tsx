@@ -2,7 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../dev/adapters';
 import { emitAppState } from '../../../dev/testing/appState';
-import { openTalkMode, speakToApp, waitForMicrophone } from '../../../dev/testing/talkMode';
+import { speakToApp, waitForMicrophone } from '../../../dev/testing/speech';
+import { openTalkMode } from '../../../dev/testing/talkMode';
 
 function openWithRecognizer(recognizerState) {
   const adapters = createFakeAdapters();

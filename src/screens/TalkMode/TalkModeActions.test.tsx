@@ -1,11 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import {
-  openTalkMode,
-  speakToApp,
-  waitForMicrophone,
-  waitForSpeech,
-} from '../../../dev/testing/talkMode';
+import { speakToApp, waitForMicrophone, waitForSpeech } from '../../../dev/testing/speech';
+import { openTalkMode } from '../../../dev/testing/talkMode';
 
 async function proposeCall(contactName) {
   const { api, adapters } = await openTalkMode();

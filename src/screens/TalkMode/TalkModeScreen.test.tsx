@@ -5,12 +5,8 @@ import { MAX_SILENCE_COUNT } from './talkReducer';
 import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
 import { emitAppState } from '../../../dev/testing/appState';
-import {
-  openTalkMode,
-  speakToApp,
-  waitForMicrophone,
-  waitForSpeech,
-} from '../../../dev/testing/talkMode';
+import { speakToApp, waitForMicrophone, waitForSpeech } from '../../../dev/testing/speech';
+import { openTalkMode } from '../../../dev/testing/talkMode';
 
 function getSentMessages(api) {
   return api.requests.filter(({ path }) => path === '/assistant/stream').map(({ body }) => body);
