@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAppForeground } from './useAppForeground';
-import { useCurrentUser } from './useCurrentUser';
+import { useUserStore } from '../contexts/UserStoreProvider';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { readSpeechConsent, writeSpeechConsent } from '../services/speechConsent';
 import type { Recognizer, SpeechAccessBlocker } from '../types/speech';
@@ -19,11 +19,11 @@ export function useSpeechAccess(
   onGranted: (recognizer: Recognizer) => void,
 ): SpeechAccess {
   const { speechRecognition } = useAdapters();
-  const user = useCurrentUser();
+  const { preferences } = useUserStore();
   const [blocker, setBlocker] = useState<SpeechAccessBlocker | null>(null);
 
   async function findBlocker(recognizer: Recognizer): Promise<SpeechAccessBlocker | null> {
-    if (!recognizer.isOnDevice && !(await readSpeechConsent(user.id))) return 'consentRequired';
+    if (!recognizer.isOnDevice && !(await readSpeechConsent(preferences))) return 'consentRequired';
 
     const permission = await speechRecognition.requestPermission(recognizer);
     return permission === 'granted' ? null : 'permissionDenied';
@@ -38,7 +38,7 @@ export function useSpeechAccess(
   }
 
   async function grantConsent(): Promise<void> {
-    await writeSpeechConsent(user.id, true);
+    await writeSpeechConsent(preferences, true);
     await requestAccess();
   }
 

@@ -1,18 +1,17 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+
+import type { UserStorage } from './storage/UserStorage';
 
 /** The company whose servers receive audio when recognition is not on-device. */
 export const SPEECH_PROVIDER_NAME = Platform.OS === 'ios' ? 'Apple' : 'Google';
 
 // The consent names this phone's provider, so it is kept on the phone and not on the account.
-function getStorageKey(userId: string): string {
-  return `speechConsent:${userId}`;
+const CONSENT_KEY = 'speechConsent';
+
+export async function readSpeechConsent(preferences: UserStorage): Promise<boolean> {
+  return (await preferences.getItem(CONSENT_KEY)) === 'true';
 }
 
-export async function readSpeechConsent(userId: string): Promise<boolean> {
-  return (await AsyncStorage.getItem(getStorageKey(userId))) === 'true';
-}
-
-export function writeSpeechConsent(userId: string, hasConsent: boolean): Promise<void> {
-  return AsyncStorage.setItem(getStorageKey(userId), String(hasConsent));
+export function writeSpeechConsent(preferences: UserStorage, hasConsent: boolean): Promise<void> {
+  return preferences.setItem(CONSENT_KEY, String(hasConsent));
 }

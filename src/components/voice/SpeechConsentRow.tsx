@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useUserStore } from '../../contexts/UserStoreProvider';
 import {
   readSpeechConsent,
   SPEECH_PROVIDER_NAME,
@@ -11,15 +11,15 @@ import { ListRow, Switch } from '../shared';
 
 export function SpeechConsentRow(): ReactElement {
   const { t } = useTranslation('voice');
-  const user = useCurrentUser();
+  const { preferences } = useUserStore();
   const [hasConsent, setHasConsent] = useState(false);
 
   useEffect(() => {
-    void readSpeechConsent(user.id).then(setHasConsent);
-  }, [user.id]);
+    void readSpeechConsent(preferences).then(setHasConsent);
+  }, [preferences]);
 
   async function saveConsent(value: boolean): Promise<void> {
-    await writeSpeechConsent(user.id, value);
+    await writeSpeechConsent(preferences, value);
     setHasConsent(value);
   }
 

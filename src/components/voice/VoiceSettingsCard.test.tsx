@@ -5,6 +5,7 @@ import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { readSpeechConsent, writeSpeechConsent } from '../../services/speechConsent';
+import { UserStorage } from '../../services/storage/UserStorage';
 
 async function toggleSwitch(name) {
   await userEvent.press(screen.getByRole('switch', { name }));
@@ -50,11 +51,12 @@ it('reverts a change that the server does not accept', async () => {
 
 it('withdraws consent to network recognition', async () => {
   const api = createFakeApi();
-  await writeSpeechConsent(api.rows.user.id, true);
+  const preferences = new UserStorage(api.rows.user.id, 'preferences');
+  await writeSpeechConsent(preferences, true);
   await renderWithProviders(<VoiceSettingsCard />, { api });
   await screen.findByRole('switch', { name: 'Online speech recognition', checked: true });
 
   await toggleSwitch('Online speech recognition');
 
-  await waitFor(async () => expect(await readSpeechConsent(api.rows.user.id)).toBe(false));
+  await waitFor(async () => expect(await readSpeechConsent(preferences)).toBe(false));
 });
