@@ -1,12 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { buildCallAction } from '../../../dev/testing/actionBuilders';
 import { speakToApp, waitForMicrophone, waitForSpeech } from '../../../dev/testing/speech';
 import { openTalkMode } from '../../../dev/testing/talkMode';
 
 async function proposeCall(contactName) {
   const { api, adapters } = await openTalkMode();
-  const action = { type: 'call_contact', args: { contactName }, state: 'proposed', error: null };
-  api.queueReply({ content: 'Shall I make this call?', action });
+  api.queueReply({ content: 'Shall I make this call?', action: buildCallAction(contactName) });
 
   await speakToApp(adapters, `call ${contactName}`);
   await waitForMicrophone(adapters);
