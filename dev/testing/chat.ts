@@ -23,7 +23,7 @@ export function seedConversation(api: FakeApi, title: string, contents: string[]
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
+  const button = await screen.findByRole('button', { name, disabled: false });
   await act(() => Promise.resolve(fireEvent.press(button)));
 }
 

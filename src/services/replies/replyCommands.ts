@@ -10,12 +10,12 @@ import type { UserStore } from '../session/userStore';
 /** Queues a request for a new reply to `message`, and returns that reply's id. */
 export async function requestReply(
   { outbox }: UserStore,
-  message: Omit<ReplyRequest, 'replyId' | 'timeZone'>,
+  message: Omit<ReplyRequest, 'replyId' | 'timeZone' | 'uses24HourClock'>,
 ): Promise<string> {
   const replyId = randomUUID();
-  const { timeZone } = readRegionalSettings();
+  const { timeZone, uses24HourClock } = readRegionalSettings();
 
-  await outbox.enqueue(sendMessageOperation, { ...message, replyId, timeZone });
+  await outbox.enqueue(sendMessageOperation, { ...message, replyId, timeZone, uses24HourClock });
   return replyId;
 }
 

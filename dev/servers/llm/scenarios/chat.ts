@@ -8,7 +8,7 @@ const CAT_NAMES = `Here are three:
 
 const DEFAULT_TEXT =
   'This reply comes from the fake model, which knows only a few requests. ' +
-  'Set `LLM_BASE_URL`, `LLM_API_KEY` and `LLM_MODEL` in `.env` to talk to a real one.';
+  'The README says how to connect a real one.';
 
 export function answerChatRequest({ userText }: CompletionRequest): FakeReply {
   return { text: /names for a cat/i.test(userText) ? CAT_NAMES : DEFAULT_TEXT };
