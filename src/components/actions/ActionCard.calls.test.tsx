@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeAdapters } from '../../../dev/adapters';
 import { buildCallAction } from '../../../dev/testing/actionBuilders';
 import { emitAppState } from '../../../dev/testing/appState';
+import { pressButton } from '../../../dev/testing/chat';
 import { renderActionCard } from '../../../dev/testing/renderActionCard';
 
 let adapters;
@@ -13,10 +14,6 @@ beforeEach(() => {
 
 function renderCall(contactName) {
   return renderActionCard(buildCallAction(contactName), { adapters });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 function returnToForeground() {

@@ -4,12 +4,9 @@ import { ActionCard } from './ActionCard';
 import { createFakeAdapters } from '../../../dev/adapters';
 import { buildReminderAction } from '../../../dev/testing/actionBuilders';
 import { buildMessage } from '../../../dev/testing/builders';
+import { pressButton } from '../../../dev/testing/chat';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { renderActionCard } from '../../../dev/testing/renderActionCard';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 function listActionRequests(api) {
   return api.requests.flatMap(({ path }) => path.split('/action/').slice(1));
