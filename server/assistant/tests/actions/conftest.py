@@ -31,7 +31,7 @@ def context(user, conversation):
 
 @pytest.fixture
 def propose_tool_call(context):
-    def propose(name, **arguments):
+    def propose(name, /, **arguments):
         return propose_tool_calls(tool_calls=[ToolCall(name, arguments)], context=context)
 
     return propose
