@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from smart_home.capabilities import is_entrance
 from smart_home.errors import InvalidHubResponseError
-from smart_home.hubs.client import limit_devices
+from smart_home.hubs.client import build_device_list
 from smart_home.hubs.connection import HubConnection
 from smart_home.hubs.parsing import (
     JsonObject,
@@ -31,7 +31,7 @@ class GenericHubClient:
         response = await self._connection.send_request("GET", f"{self._base_path}/devices")
         if not isinstance(response.body, list):
             raise InvalidHubResponseError("GET /devices did not return a JSON array")
-        return limit_devices(filter(None, map(_parse_device, read_objects(response.body))))
+        return build_device_list(filter(None, map(_parse_device, read_objects(response.body))))
 
     async def fetch_states(self, entity_ids: Sequence[str]) -> list[Device]:
         requested_ids = set(entity_ids)

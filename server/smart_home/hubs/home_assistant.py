@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from smart_home.errors import InvalidHubResponseError
-from smart_home.hubs.client import limit_devices
+from smart_home.hubs.client import build_device_list
 from smart_home.hubs.connection import HubConnection
 from smart_home.hubs.home_assistant_registry import fetch_registry
 from smart_home.hubs.home_assistant_states import parse_states
@@ -31,7 +31,7 @@ class HomeAssistantClient:
     async def fetch_devices(self) -> list[Device]:
         devices = await self._fetch_all_states()
         registry = await fetch_registry(self._connection, [device.entity_id for device in devices])
-        return limit_devices(
+        return build_device_list(
             registry.add_names(device) for device in devices if registry.is_visible(device)
         )
 

@@ -1,11 +1,54 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, TabHeader } from '../../components/shared';
+import { DeviceOverview } from './DeviceOverview';
+import { DeviceSkeleton } from './DeviceSkeleton';
+import { useHubMenu } from './hooks/useHubMenu';
+import { HubLinkForm } from './HubLinkForm';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { ErrorState, Screen, TabHeader } from '../../components/shared';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useHomeLink } from '../../hooks/useHomeLink';
+import { getErrorMessage } from '../../i18n/errorMessage';
 
 export function SmartHomeScreen(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const { data, error, refetch } = useHomeLink();
+  const link = data?.link;
+
+  // Saving gives the link a new id, which also closes the form.
+  const [editedLinkId, setEditedLinkId] = useState<string>();
+  const startEditing = (): void => setEditedLinkId(link?.id);
+  const stopEditing = (): void => setEditedLinkId(undefined);
+  const isEditing = editedLinkId !== undefined && editedLinkId === link?.id;
+
+  const showHubMenu = useHubMenu(startEditing);
+  useAndroidBack(useIsFocused() && isEditing, stopEditing);
+
+  const headerAction = isEditing
+    ? ({ icon: 'x', label: t('common:cancel'), onPress: stopEditing } as const)
+    : ({ icon: 'more-horizontal', label: t('options.label'), onPress: showHubMenu } as const);
+
+  function renderContent(): ReactElement {
+    if (link === undefined) {
+      return error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+      ) : (
+        <DeviceSkeleton />
+      );
+    }
+    if (link === null || isEditing) {
+      return <HubLinkForm key={link?.id} currentAddress={link?.baseUrl} />;
+    }
+    return <DeviceOverview linkStatus={link.status} onEnterToken={startEditing} />;
+  }
+
   return (
     <Screen>
-      <TabHeader title="Smart Home" />
+      <TabHeader title={t('title')} action={link ? headerAction : undefined} />
+      <OfflineBanner />
+      {renderContent()}
     </Screen>
   );
 }

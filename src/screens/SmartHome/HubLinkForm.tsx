@@ -1,0 +1,95 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { useHubLinkForm } from './hooks/useHubLinkForm';
+import { useStyles } from './HubLinkForm.styles';
+import { Banner, Button, Icon, IconCircle, Text, TextField } from '../../components/shared';
+import { useTabBarClearance } from '../../hooks/useTabBarClearance';
+import { spacing } from '../../theme';
+
+// Leaves room above the keyboard for the button and the focused field's hint.
+const KEYBOARD_OFFSET = 140;
+
+const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+interface HubLinkFormProps {
+  /** The address of the link that this form replaces. */
+  currentAddress?: string;
+}
+
+export function HubLinkForm({ currentAddress }: HubLinkFormProps): ReactElement {
+  const { t } = useTranslation('home');
+  const styles = useStyles();
+  const tabBarClearance = useTabBarClearance();
+  const tokenInput = useRef<TextInput>(null);
+  const { values, errors, isTesting, setValue, submitForm } = useHubLinkForm(currentAddress);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.introduction}>
+          <IconCircle icon="home" size={56} />
+          <View style={styles.rowText}>
+            <Text role="heading" variant="subtitle" weight="semiBold">
+              {t(currentAddress ? 'link.changeTitle' : 'link.title')}
+            </Text>
+            <Text variant="bodySmall" color="textSecondary">
+              {t(currentAddress ? 'link.changeIntroduction' : 'link.introduction')}
+            </Text>
+          </View>
+        </View>
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          variant="card"
+          label={t('link.address')}
+          placeholder={t('link.addressPlaceholder')}
+          hint={t('link.addressHint')}
+          value={values.baseUrl}
+          error={errors.baseUrl}
+          inputMode="url"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onChangeText={(text) => setValue('baseUrl', text)}
+          onSubmitEditing={() => tokenInput.current?.focus()}
+        />
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          ref={tokenInput}
+          variant="card"
+          label={t('link.token')}
+          placeholder={t('link.tokenPlaceholder')}
+          hint={t('link.tokenHint')}
+          value={values.token}
+          error={errors.token}
+          secureTextEntry
+          enterKeyHint="go"
+          onChangeText={(text) => setValue('token', text)}
+          onSubmitEditing={submitForm}
+        />
+        <View style={styles.privacyNote}>
+          <Icon name="lock" size={14} color="textSecondary" />
+          <Text variant="caption" color="textSecondary" style={styles.rowText}>
+            {t('link.privacy')}
+          </Text>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: tabBarClearance - spacing.md }}
+        style={[styles.footer, { paddingBottom: tabBarClearance }]}
+      >
+        {errors.form ? <Banner message={errors.form} /> : null}
+        <Button label={t('link.submit')} isLoading={isTesting} onPress={submitForm} />
+      </KeyboardStickyView>
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { createUseStyles, spacing } from '../../theme';
+
+export const useStyles = createUseStyles(() => ({
+  list: { paddingHorizontal: spacing.lg },
+  listHeader: { gap: spacing.sm },
+  skeleton: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  skeletonLine: { marginVertical: spacing.md },
+}));
