@@ -24,7 +24,8 @@ export function SmartHomeScreen(): ReactElement {
   const isEditing = editedLinkId !== undefined && editedLinkId === link?.id;
 
   const showHubMenu = useHubMenu(startEditing);
-  useAndroidBack(useIsFocused() && isEditing, stopEditing);
+  const isFocused = useIsFocused();
+  useAndroidBack(stopEditing, isFocused && isEditing);
 
   const headerAction = isEditing
     ? ({ icon: 'x', label: t('common:cancel'), onPress: stopEditing } as const)
