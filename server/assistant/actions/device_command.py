@@ -103,7 +103,9 @@ def complete_action(args: ActionArgs, confirmation: Confirmation) -> ActionOutco
         entity_ids=args["entityIds"],
         command=Command(args["command"], args["brightness"]),
     )
-    devices = [{**_serialize_device(result.device), "outcome": result.outcome} for result in results]
+    devices = [
+        {**_serialize_device(result.device), "outcome": result.outcome} for result in results
+    ]
     args = {**args, "devices": devices}
 
     if all(result.outcome == CommandOutcome.DONE for result in results):

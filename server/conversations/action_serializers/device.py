@@ -28,7 +28,9 @@ class DeviceCommandArgsSerializer(serializers.Serializer[Any]):
         child=serializers.CharField(), help_text="Empty while the user must choose."
     )
     candidateEntityIds = serializers.ListField(child=serializers.CharField())
-    devices = ActionDeviceSerializer(many=True, help_text="The selected devices, or the candidates.")
+    devices = ActionDeviceSerializer(
+        many=True, help_text="The selected devices, or the candidates."
+    )
 
 
 class DeviceCommandActionSerializer(BaseActionSerializer):

@@ -79,6 +79,14 @@ def test_refresh_sanitises_malformed_rows(api_client, fake_hub, link_devices):
     assert (device["name"], device["domain"], device["brightness"]) == ("Lamp 1", "other", None)
 
 
+def test_refresh_orders_areas_naturally_and_no_area_last(api_client, link_devices):
+    link_devices(*(build_device(area=area) for area in (None, "Room 10", "room 2")))
+
+    devices = refresh_devices(api_client)["devices"]
+
+    assert [device["area"] for device in devices] == ["room 2", "Room 10", None]
+
+
 def test_refresh_keeps_controllable_devices_at_the_limit(api_client, link_devices, monkeypatch):
     monkeypatch.setattr(client, "MAX_DEVICE_COUNT", 1)
     link_devices(build_device(name="Sensor", domain=Domain.OTHER), build_device(name="Lamp"))

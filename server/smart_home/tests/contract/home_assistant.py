@@ -13,6 +13,8 @@ from smart_home.types import Command, CommandName, CommandOutcome, Domain, HubTy
 
 TURN_ON = Command(CommandName.TURN_ON)
 TURN_OFF = Command(CommandName.TURN_OFF)
+OPEN = Command(CommandName.OPEN)
+CLOSE = Command(CommandName.CLOSE)
 
 
 async def fetch_device(hub, entity_id):
@@ -96,11 +98,21 @@ async def test_zero_brightness_turns_the_light_off(hub):
     assert (result.outcome, result.device.state) == (CommandOutcome.DONE, "off")
 
 
-@pytest.mark.parametrize("command_name", [CommandName.OPEN, CommandName.CLOSE])
-async def test_slow_cover_is_done_once_it_moves(hub, command_name):
-    result = await send_command(hub, "cover.hall_window", Command(command_name))
+async def test_cover_opens_and_closes(hub):
+    results = [await send_command(hub, "cover.garage_door", command) for command in (OPEN, CLOSE)]
+
+    assert [result.device.state for result in results] == ["open", "closed"]
+
+
+async def test_slow_cover_is_done_once_it_moves(hub):
+    # The demo cover misreports a reversal, so one that an earlier run left moving is not reversed.
+    cover = await fetch_device(hub, "cover.living_room_window")
+    command = OPEN if cover.state in ("closed", "opening") else CLOSE
+
+    result = await send_command(hub, cover.entity_id, command)
 
     assert result.outcome == CommandOutcome.DONE
+    assert result.device.state in ("opening", "closing")
 
 
 async def test_group_command_reports_an_unavailable_device(hub):
