@@ -3,6 +3,7 @@
 The file name has no `test_` prefix, so only `npm run test:home-assistant` collects it.
 """
 
+import asyncio
 from dataclasses import replace
 
 import pytest
@@ -15,6 +16,7 @@ TURN_ON = Command(CommandName.TURN_ON)
 TURN_OFF = Command(CommandName.TURN_OFF)
 OPEN = Command(CommandName.OPEN)
 CLOSE = Command(CommandName.CLOSE)
+MOVING_STATES = ("opening", "closing")
 
 
 async def fetch_device(hub, entity_id):
@@ -24,6 +26,13 @@ async def fetch_device(hub, entity_id):
 async def send_command(hub, entity_id, command):
     (result,) = await run_command(hub, [await fetch_device(hub, entity_id)], command)
     return result
+
+
+async def wait_until_stationary(hub, entity_id):
+    async with asyncio.timeout(30):
+        while (cover := await fetch_device(hub, entity_id)).state in MOVING_STATES:  # noqa: ASYNC110
+            await asyncio.sleep(0.5)
+    return cover
 
 
 @pytest.mark.parametrize("path", ["", "/", "/api", "/api/", "/lovelace/0", "/profile/security?a=1"])
@@ -105,14 +114,13 @@ async def test_cover_opens_and_closes(hub):
 
 
 async def test_slow_cover_is_done_once_it_moves(hub):
-    # The demo cover misreports a reversal, so one that an earlier run left moving is not reversed.
-    cover = await fetch_device(hub, "cover.living_room_window")
-    command = OPEN if cover.state in ("closed", "opening") else CLOSE
+    cover = await wait_until_stationary(hub, "cover.living_room_window")
+    command = OPEN if cover.state == "closed" else CLOSE
 
     result = await send_command(hub, cover.entity_id, command)
 
     assert result.outcome == CommandOutcome.DONE
-    assert result.device.state in ("opening", "closing")
+    assert result.device.state in MOVING_STATES
 
 
 async def test_group_command_reports_an_unavailable_device(hub):
