@@ -22,7 +22,7 @@ def replace_number_words(words: Iterable[str]) -> list[str]:
         value = VALUES_BY_WORD.get(word)
         if value is None:
             output_words.append(word)
-        elif previous_word in TENS_WORDS and 1 <= value <= 9:
+        elif previous_word in TENS_WORDS and value in range(1, 10):
             output_words[-1] = str(VALUES_BY_WORD[previous_word] + value)
         else:
             output_words.append(str(value))
