@@ -17,6 +17,7 @@ const { findRecognizer, requestPermission } = nativeSpeechRecognition;
 const locales = ['de-DE', 'en-GB', 'en-US'];
 
 beforeEach(() => {
+  jest.useFakeTimers();
   nativeModule.supportsOnDeviceRecognition.mockReturnValue(true);
 });
 
@@ -58,8 +59,16 @@ describe('findRecognizer on Android', () => {
     expect(await findRecognizer('en-GB')).toEqual({ locale: 'en-GB', isOnDevice: false });
   });
 
+  it('is not on-device when the service never lists its locales', async () => {
+    nativeModule.getSupportedLocales.mockReturnValue(new Promise(() => {}));
+
+    const recognizer = findRecognizer('en-GB');
+    await jest.runAllTimersAsync();
+
+    expect(await recognizer).toEqual({ locale: 'en-GB', isOnDevice: false });
+  });
+
   it('is not on-device when the service cannot list its locales', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
     nativeModule.getSupportedLocales.mockRejectedValue(new Error('error_14'));
 
     expect(await findRecognizer('en-GB')).toEqual({ locale: 'en-GB', isOnDevice: false });

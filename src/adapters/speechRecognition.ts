@@ -30,20 +30,29 @@ export interface SpeechRecognitionAdapter {
   startSession(request: RecognitionRequest, listener: RecognitionListener): RecognitionSession;
 }
 
+interface SupportedLocales {
+  locales: string[];
+  installedLocales: string[];
+}
+
+const NO_LOCALES: SupportedLocales = { locales: [], installedLocales: [] };
+const LOCALE_LIST_TIMEOUT_MS = 3_000;
 const VOLUME_INTERVAL_MS = 100;
 const ANNOUNCEMENT_DURATION_MS = 1_500;
 
 // Native events carry no session id, so a session starts only after the previous one has ended.
 let sessionQueue = Promise.resolve();
 
-async function listLocales(): Promise<{ locales: string[]; installedLocales: string[] }> {
-  try {
-    return await ExpoSpeechRecognitionModule.getSupportedLocales({});
-  } catch (error) {
-    // Some Android recognition services cannot list their locales, but still recognize speech.
-    console.warn('getSupportedLocales failed; assuming network recognition', error);
-    return { locales: [], installedLocales: [] };
-  }
+function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
+// An Android recognition service can reject or ignore this request and still recognize speech.
+function listLocales(): Promise<SupportedLocales> {
+  return Promise.race([
+    ExpoSpeechRecognitionModule.getSupportedLocales({}).catch(() => NO_LOCALES),
+    waitForDelay(LOCALE_LIST_TIMEOUT_MS).then(() => NO_LOCALES),
+  ]);
 }
 
 // `requiresOnDeviceRecognition` silently falls back to the network outside the two cases below.
@@ -88,7 +97,7 @@ function buildOptions(request: RecognitionRequest): ExpoSpeechRecognitionOptions
 // An open microphone would transcribe the screen reader's "Listening" announcement.
 async function waitForScreenReader(): Promise<void> {
   if (await AccessibilityInfo.isScreenReaderEnabled()) {
-    await new Promise((resolve) => setTimeout(resolve, ANNOUNCEMENT_DURATION_MS));
+    await waitForDelay(ANNOUNCEMENT_DURATION_MS);
   }
 }
 

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAppForeground } from './useAppForeground';
-import { useUserStore } from '../contexts/UserStoreProvider';
 import { useAdapters } from '../contexts/AdaptersProvider';
+import { useUserStore } from '../contexts/UserStoreProvider';
 import { readSpeechConsent, writeSpeechConsent } from '../services/speechConsent';
 import type { Recognizer, SpeechAccessBlocker } from '../types/speech';
 
@@ -18,6 +19,7 @@ export function useSpeechAccess(
   languageTag: string,
   onGranted: (recognizer: Recognizer) => void,
 ): SpeechAccess {
+  const navigation = useNavigation();
   const { speechRecognition } = useAdapters();
   const { preferences } = useUserStore();
   const [blocker, setBlocker] = useState<SpeechAccessBlocker | null>(null);
@@ -34,7 +36,8 @@ export function useSpeechAccess(
     const currentBlocker = await findBlocker(recognizer);
 
     setBlocker(currentBlocker);
-    if (!currentBlocker) onGranted(recognizer);
+    // The user can leave the screen while the checks run.
+    if (!currentBlocker && navigation.isFocused()) onGranted(recognizer);
   }
 
   async function grantConsent(): Promise<void> {

@@ -6,7 +6,7 @@ export const useStyles = createUseStyles(() => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.lg,
   },

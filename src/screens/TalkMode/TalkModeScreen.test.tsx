@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
 import { MAX_SILENCE_COUNT } from './talkReducer';
@@ -7,6 +8,8 @@ import { createErrorResponse } from '../../../dev/api/responses';
 import { emitAppState } from '../../../dev/testing/appState';
 import { speakToApp, waitForMicrophone, waitForSpeech } from '../../../dev/testing/speech';
 import { openTalkMode } from '../../../dev/testing/talkMode';
+
+jest.mock('expo-keep-awake');
 
 function getSentMessages(api) {
   return api.requests.filter(({ path }) => path === '/assistant/stream').map(({ body }) => body);
@@ -90,6 +93,14 @@ describe('a turn', () => {
     const { adapters } = await startLongAnswer();
 
     expect(adapters.speechRecognition.isListening()).toBe(false);
+  });
+
+  it('keeps the screen on', async () => {
+    useKeepAwake.mockClear();
+
+    await startLongAnswer();
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('announces each state to screen readers', async () => {

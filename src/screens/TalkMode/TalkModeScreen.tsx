@@ -44,7 +44,7 @@ export function TalkModeScreen({
       >
         {/* Screen readers read the content and use the close button instead. */}
         <Pressable accessible={false} onPress={endTalk} style={styles.exitArea}>
-          <TalkStatus state={state} voiceLevel={voiceLevel} isCompact={hasCard} />
+          <TalkStatus state={state} voiceLevel={voiceLevel} hasCard={hasCard} />
           <TalkCaptions state={state} showsResponse={!hasCard} />
         </Pressable>
 

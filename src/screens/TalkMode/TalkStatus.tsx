@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { isResponding, type TalkPhase, type TalkState } from './talkReducer';
@@ -11,7 +11,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getToneColors, type Tone } from '../../theme';
 
 const CIRCLE_SIZE = 160;
-const COMPACT_CIRCLE_SIZE = 72;
+const COMPACT_CIRCLE_SIZE = 96;
+const SHORT_WINDOW_HEIGHT = 700;
 
 const PHASE_TONES: Record<TalkPhase, Tone> = {
   starting: 'neutral',
@@ -25,12 +26,13 @@ const PHASE_TONES: Record<TalkPhase, Tone> = {
 interface TalkStatusProps {
   state: TalkState;
   voiceLevel: SharedValue<number>;
-  isCompact: boolean;
+  hasCard: boolean;
 }
 
-export function TalkStatus({ state, voiceLevel, isCompact }: TalkStatusProps): ReactElement {
+export function TalkStatus({ state, voiceLevel, hasCard }: TalkStatusProps): ReactElement {
   const { t } = useTranslation('voice');
   const styles = useStyles();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { phase, pauseReason } = state;
   const tone = PHASE_TONES[phase];
   const label = t(`phase.${phase}`);
@@ -40,12 +42,14 @@ export function TalkStatus({ state, voiceLevel, isCompact }: TalkStatusProps): R
 
   return (
     <View style={styles.container}>
-      <VoiceCircle
-        size={isCompact ? COMPACT_CIRCLE_SIZE : CIRCLE_SIZE}
-        tone={tone}
-        voiceLevel={voiceLevel}
-        isPulsing={isResponding(phase)}
-      />
+      {!(hasCard && isWindowShort) && (
+        <VoiceCircle
+          size={hasCard || isWindowShort ? COMPACT_CIRCLE_SIZE : CIRCLE_SIZE}
+          tone={tone}
+          voiceLevel={voiceLevel}
+          isPulsing={isResponding(phase)}
+        />
+      )}
       <Text role="heading" variant="title" color={getToneColors(tone).foreground} align="center">
         {label}
       </Text>
