@@ -1,13 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { expectNoSeriousAxeViolations } from './support/accessibility';
+import { getMessageList, startConversation } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { resumeReply, scriptReply } from './support/llm';
+import { expectNotificationAt, getScheduledNotifications } from './support/notifications';
 import { createApiContext, signIn } from './support/signIn';
 import { HUB_URL } from './support/urls';
 
 async function openTalkMode(page: Page) {
-  await page.getByRole('button', { name: 'Talk', exact: true }).click();
+  await page.getByRole('button', { name: /^Talk/ }).click();
 }
 
 async function speakToApp(page: Page, transcript: string) {
@@ -18,10 +20,6 @@ async function speakToApp(page: Page, transcript: string) {
 
 function getSpokenText(page: Page) {
   return page.evaluate(() => window.fakeAdapters.speechSynthesis.getSpokenTexts().join(' '));
-}
-
-function getScheduledNotifications(page: Page) {
-  return page.evaluate(() => window.fakeAdapters.notifications.getScheduled());
 }
 
 test('acceptance check 3: Reminder by voice', async ({ page, email }) => {
@@ -41,13 +39,7 @@ test('acceptance check 3: Reminder by voice', async ({ page, email }) => {
 
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(page.getByRole('checkbox', { name: /water plants/i })).toBeVisible();
-  await expect.poll(() => getScheduledNotifications(page)).toHaveLength(1);
-
-  const notification = page.getByRole('alert', { name: 'Notification' });
-  await page.clock.pauseAt(dueAt - 1_000);
-  await expect(notification).toBeHidden();
-  await page.clock.runFor(1_000);
-  await expect(notification).toContainText(/water plants/i);
+  await expectNotificationAt(page, dueAt, /water plants/i);
 });
 
 test('calls a contact by voice alone', async ({ page, email }) => {
@@ -102,6 +94,23 @@ test('speaks the first sentence before the stream ends', async ({ page, email })
   await expect
     .poll(() => getSpokenText(page))
     .toBe('Owls see well in the dark. Their prey does not.');
+});
+
+test('adds spoken turns to the conversation and reads each reply once', async ({ page, email }) => {
+  await scriptReply('Name a bird', { text: 'A robin.' });
+  await scriptReply('Name another bird', { text: 'A wren.' });
+  const api = await createApiContext(email);
+  await api.patch('/me', { data: { autoSpeak: true } });
+  await signIn(page, email);
+  await startConversation(page, 'Name a bird');
+  await expect.poll(() => getSpokenText(page)).toBe('A robin.');
+
+  await openTalkMode(page);
+  await speakToApp(page, 'Name another bird');
+  await speakToApp(page, 'stop');
+
+  await expect(getMessageList(page).getByText('A wren.')).toBeVisible();
+  expect(await getSpokenText(page)).toBe('A robin. A wren.');
 });
 
 test('Talk Mode has no serious accessibility violation', async ({ page, email }) => {

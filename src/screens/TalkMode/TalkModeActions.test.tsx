@@ -4,9 +4,9 @@ import { buildCallAction } from '../../../dev/testing/actionBuilders';
 import { speakToApp, waitForMicrophone, waitForSpeech } from '../../../dev/testing/speech';
 import { openTalkMode } from '../../../dev/testing/talkMode';
 
-async function proposeCall(contactName) {
+async function proposeCall(contactName, content = 'Shall I make this call?') {
   const { api, adapters } = await openTalkMode();
-  api.queueReply({ content: 'Shall I make this call?', action: buildCallAction(contactName) });
+  api.queueReply({ content, action: buildCallAction(contactName) });
 
   await speakToApp(adapters, `call ${contactName}`);
   await waitForMicrophone(adapters);
@@ -27,6 +27,12 @@ describe('confirmation', () => {
     ]);
     expect(adapters.speechRecognition.requests.at(-1).expectsShortAnswer).toBe(true);
     expect(getActionState(api)).toBe('proposed');
+  });
+
+  it('speaks the rest of the reply before the read-back', async () => {
+    const { adapters } = await proposeCall('Sam', 'It is Friday. Enjoy!\n\nShall I call Sam?');
+
+    await waitForSpeech(adapters, /^It is Friday\. Enjoy! Call Sam Test/);
   });
 
   it('runs the action on "yes" and speaks the outcome', async () => {

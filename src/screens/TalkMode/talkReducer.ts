@@ -109,7 +109,7 @@ function reduceListeningState(state: TalkState, event: TalkEvent): TalkState {
         ? { ...state, silenceCount: state.silenceCount + 1 }
         : pauseTalk(state, 'silence');
     case 'messageSubmitted':
-      return { ...state, phase: 'thinking', replyId: null, response: null };
+      return { ...state, phase: 'thinking', replyId: null, response: null, sentenceIndex: 0 };
     case 'answerAccepted':
       return { ...state, phase: 'thinking' };
     case 'answerRejected':

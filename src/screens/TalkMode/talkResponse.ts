@@ -1,9 +1,11 @@
-import type { TalkResponse } from './talkReducer';
+import type { TalkResponse, TalkState } from './talkReducer';
 import type { ActionChoice, ActionController } from '../../components/actions/types';
 import type { Reply } from '../../hooks/useReply';
 import { i18n } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { getSpokenSentences } from '../../utils/speechText';
+
+const REPLY_KEY = 'reply';
 
 export function getChoiceLabel({ label, detail }: ActionChoice): string {
   return detail ? `${label}, ${detail}` : label;
@@ -30,7 +32,7 @@ function describeChoice(choice: ActionChoice, index: number): string {
   return i18n.t('voice:response.choice', { position: index + 1, label: getChoiceLabel(choice) });
 }
 
-export function buildActionResponse(action: ActionController): TalkResponse {
+function describeAction(action: ActionController): TalkResponse {
   switch (action.status) {
     case 'loading':
     case 'running':
@@ -49,6 +51,21 @@ export function buildActionResponse(action: ActionController): TalkResponse {
   }
 }
 
+/** Finishes the reply's own text first. The read-back replaces its last paragraph, the proposal. */
+export function buildActionResponse(
+  reply: Reply,
+  action: ActionController,
+  { phase, response, sentenceIndex }: TalkState,
+): TalkResponse {
+  const preamble = reply.text.split('\n\n').slice(0, -1).join('\n\n');
+  const sentences = getSpokenSentences(preamble, { isComplete: true });
+  const isReadingReply = phase !== 'listening' && (response === null || response.key === REPLY_KEY);
+
+  return isReadingReply && sentenceIndex < sentences.length
+    ? { key: REPLY_KEY, kind: 'statement', sentences, isComplete: false }
+    : describeAction(action);
+}
+
 export function buildReplyResponse(reply: Reply, isOnline: boolean): TalkResponse {
   if (reply.status === 'failed') return buildFixedResponse('error', [getErrorMessage(reply.error)]);
 
@@ -61,5 +78,5 @@ export function buildReplyResponse(reply: Reply, isOnline: boolean): TalkRespons
   if (reply.status === 'done' && sentences.length === 0) {
     return buildFixedResponse('statement', [i18n.t('voice:response.nothingToSpeak')]);
   }
-  return { key: 'reply', kind: 'statement', sentences, isComplete };
+  return { key: REPLY_KEY, kind: 'statement', sentences, isComplete };
 }

@@ -30,7 +30,7 @@ export function useTalkMode(conversationId: string): TalkMode {
   const { t } = useTranslation('voice');
   const [state, dispatch] = useReducer(reduceTalkState, INITIAL_TALK_STATE);
   const { sendMessage, stopReply } = useMessageCommands(conversationId);
-  const action = useTalkResponse(conversationId, state.replyId, dispatch);
+  const action = useTalkResponse(conversationId, state, dispatch);
 
   function submitMessage(transcript: string): void {
     if (action?.status === 'unavailable') action.cancel();

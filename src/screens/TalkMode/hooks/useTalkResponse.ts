@@ -4,21 +4,21 @@ import type { ActionController } from '../../../components/actions/types';
 import { useAction } from '../../../components/actions/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useReply } from '../../../hooks/useReply';
-import type { TalkEvent } from '../talkReducer';
+import type { TalkEvent, TalkState } from '../talkReducer';
 import { buildActionResponse, buildReplyResponse } from '../talkResponse';
 
 /** Reports each change of the reply, or of its action, to the reducer. Returns that action. */
 export function useTalkResponse(
   conversationId: string,
-  replyId: string | null,
+  state: TalkState,
   dispatch: Dispatch<TalkEvent>,
 ): ActionController | null {
   const isOnline = useIsOnline();
-  const reply = useReply(conversationId, replyId);
+  const reply = useReply(conversationId, state.replyId);
   const action = useAction(reply?.status === 'done' ? reply.message : undefined);
-  const response = action
-    ? buildActionResponse(action)
-    : reply && buildReplyResponse(reply, isOnline);
+  const response =
+    reply &&
+    (action ? buildActionResponse(reply, action, state) : buildReplyResponse(reply, isOnline));
 
   const reportResponse = useEffectEvent(() => {
     if (response) dispatch({ type: 'responseChanged', response });
@@ -26,7 +26,7 @@ export function useTalkResponse(
 
   useEffect(
     () => reportResponse(),
-    [replyId, response?.key, response?.sentences.length, response?.isComplete],
+    [state.replyId, response?.key, response?.sentences.length, response?.isComplete],
   );
 
   return action;
