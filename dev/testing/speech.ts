@@ -18,5 +18,6 @@ export function waitForSpeech({ speechSynthesis }: FakeAdapters, pattern: RegExp
 /** Emits `transcript` as soon as the app listens. */
 export async function speakToApp(adapters: FakeAdapters, transcript: string): Promise<void> {
   await waitForMicrophone(adapters);
-  act(() => adapters.speechRecognition.emitUtterance(transcript));
+  // An asynchronous act() also covers the speech that the utterance starts at once.
+  await act(() => Promise.resolve(adapters.speechRecognition.emitUtterance(transcript)));
 }
