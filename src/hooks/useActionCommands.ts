@@ -21,10 +21,12 @@ interface ActionCommands {
   reportContactNotFound: () => void;
   isConfirming: boolean;
   error: Error | null;
+  /** The result that this phone has queued, which the server may not have received yet. */
+  callResult: CallResult | undefined;
 }
 
 interface Command {
-  run: () => Promise<void>;
+  run: () => Promise<CallResult | void>;
   isConfirmation?: boolean;
 }
 
@@ -46,18 +48,20 @@ export function useActionCommands(messageId: string): ActionCommands {
     if (cache.queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(command);
   }
 
-  function reportCallResult(error: CallResult['error']): Promise<void> {
-    return outbox.enqueue(CALL_RESULT_OPERATION, { messageId, error });
+  async function reportCallResult(error: CallResult['error']): Promise<CallResult> {
+    const result = { messageId, error };
+    await outbox.enqueue(CALL_RESULT_OPERATION, result);
+    return result;
   }
 
-  function openDialer(dialableNumber: string): Promise<void> {
+  function openDialer(dialableNumber: string): Promise<CallResult> {
     return dialer.openDialer(dialableNumber).then(
       () => reportCallResult(null),
       () => reportCallResult('dialer_unavailable'),
     );
   }
 
-  async function runConfirmation(options: ConfirmOptions): Promise<void> {
+  async function runConfirmation(options: ConfirmOptions): Promise<CallResult | void> {
     const { action } = await submitConfirmation(cache, messageId, options.entityIds);
     playHaptic(action?.state === 'failed' ? 'failure' : 'confirm');
 
@@ -68,7 +72,7 @@ export function useActionCommands(messageId: string): ActionCommands {
       await requestNotificationPermission();
     }
     if (action?.state === 'confirmed' && options.dialableNumber) {
-      await openDialer(options.dialableNumber);
+      return openDialer(options.dialableNumber);
     }
   }
 
@@ -79,5 +83,6 @@ export function useActionCommands(messageId: string): ActionCommands {
     reportContactNotFound: () => startCommand({ run: () => reportCallResult('contact_not_found') }),
     isConfirming: mutation.isPending && mutation.variables.isConfirmation === true,
     error: mutation.error,
+    callResult: mutation.data?.messageId === messageId ? mutation.data : undefined,
   };
 }

@@ -29,7 +29,8 @@ def propose_tool_calls(
         outcome = ProposalOutcome(text=str(question))
 
     if skipped_calls:
-        return replace(outcome, text=f"{SKIPPED_CALLS_NOTICE} {outcome.text}")
+        # Talk Mode replaces only the last paragraph with the card's sentence.
+        return replace(outcome, text=f"{SKIPPED_CALLS_NOTICE}\n\n{outcome.text}")
     return outcome
 
 

@@ -6,10 +6,9 @@ import type { ActionController } from './types';
 import { useActionCommands } from '../../hooks/useActionCommands';
 import { useContactLookup } from '../../hooks/useContactLookup';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useOutboxEntries } from '../../hooks/useOutbox';
 import { useRegionalSettings } from '../../hooks/useRegionalSettings';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { CALL_RESULT_OPERATION } from '../../services/outbox/callResultOperation';
+import type { CallResult } from '../../services/outbox/callResultOperation';
 import type { Action, Message } from '../../types/api';
 
 type ActionMessage = Pick<Message, 'id' | 'action'>;
@@ -18,8 +17,8 @@ const EMPTY_MESSAGE: ActionMessage = { id: '', action: null };
 
 /** The state and commands of a message's action, shared by the sheet and Talk Mode. */
 export function useAction(message: ActionMessage = EMPTY_MESSAGE): ActionController | null {
-  const action = useActionWithQueuedResult(message);
   const commands = useActionCommands(message.id);
+  const action = applyCallResult(message.action, commands.callResult);
   const [choiceIdsByMessage, setChoiceIdsByMessage] = useState<Record<string, string>>({});
   const context = {
     settings: useRegionalSettings(),
@@ -55,9 +54,7 @@ export function useAction(message: ActionMessage = EMPTY_MESSAGE): ActionControl
   };
 }
 
-function useActionWithQueuedResult({ id, action }: ActionMessage): Action | null {
-  const entries = useOutboxEntries(CALL_RESULT_OPERATION);
-  const result = entries.find(({ payload }) => payload.messageId === id)?.payload;
+function applyCallResult(action: Action | null, result: CallResult | undefined): Action | null {
   if (!action || !result) return action;
 
   return { ...action, state: result.error ? 'failed' : 'done', error: result.error };

@@ -1,5 +1,6 @@
 import { i18n } from '../../../i18n';
 import type { Recurrence } from '../../../types/api';
+import type { RegionalSettings } from '../../../types/regionalSettings';
 import { formatLongDate, formatTime } from '../../../utils/dateFormat';
 import { describeRecurrence } from '../../../utils/schedule/recurrenceText';
 import { toWallClock } from '../../../utils/wallClock';
@@ -23,8 +24,8 @@ export function describeTimeRange(
   const parts = {
     date: formatLongDate(start, dateSettings, now),
     endDate: formatLongDate(end ?? start, dateSettings, now),
-    time: formatTime(start, settings),
-    endTime: formatTime(end ?? start, settings),
+    time: formatUnbreakableTime(start, settings),
+    endTime: formatUnbreakableTime(end ?? start, settings),
   };
 
   if (parts.date !== parts.endDate) {
@@ -43,4 +44,9 @@ export function describeRepeat(
 
   const localStart = toWallClock(Date.parse(start), allDay ? 'UTC' : timeZone);
   return describeRecurrence(recurrence, localStart, settings);
+}
+
+/** Keeps "3:00 PM" on one line. */
+function formatUnbreakableTime(instant: string, settings: RegionalSettings): string {
+  return formatTime(instant, settings).replace(' ', '\u00a0');
 }
