@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryOptions } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
+import { ignoreNotFound } from './api/ApiError';
 import {
   createPasskeyRegistrationOptions,
   createPasskeySignInOptions,
@@ -10,7 +11,6 @@ import {
   registerPasskey,
   verifyPasskey,
 } from './api/generated';
-import { ignoreNotFound } from './api/ApiError';
 import type { Cache } from './Cache';
 import type { PasskeysAdapter } from '../adapters/passkeys';
 import { i18n } from '../i18n';
