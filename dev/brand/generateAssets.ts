@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { drawMark, type Artwork } from './artwork';
+import playwrightConfig from '../../playwright.config';
 
 const IMAGES: Record<string, Artwork & { size: number }> = {
   icon: { size: 1024, bubbleScale: 1.05, backgroundRadius: 0 },
@@ -14,7 +15,7 @@ const IMAGES: Record<string, Artwork & { size: number }> = {
 };
 
 async function generateAssets(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
 
   for (const [name, { size, ...artwork }] of Object.entries(IMAGES)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });

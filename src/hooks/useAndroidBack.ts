@@ -1,17 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Replaces the default effect of Android's back button with `onBack` while the caller is mounted. */
-export function useAndroidBack(onBack: () => void): void {
+/** Replaces the default effect of Android's back button with `onBack` while `isEnabled`. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
 
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -37,8 +37,7 @@ export function AppNavigator(): ReactElement | null {
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
-      {/* The key closes any dialog or toast of a session that has ended. */}
-      <OverlayProvider key={status}>
+      <OverlayProvider>
         <StackNavigator isSignedIn={status === 'signedIn'} />
       </OverlayProvider>
     </NavigationContainer>

@@ -19,7 +19,8 @@ export type AppStackParamList = {
   Conversation: { conversationId: string };
   TalkMode: { conversationId?: string } | undefined;
   AppBuilder: { buildId?: string } | undefined;
-  AppRunner: { appId: string };
+  /** A `scriptError` opens Improve with a request to fix it. */
+  AppRunner: { appId: string; scriptError?: string };
   ScheduleEditor: { kind?: 'event' | 'reminder'; itemId?: string } | undefined;
   Settings: undefined;
   Passkeys: undefined;

@@ -19,6 +19,8 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
 };
 
 interface ButtonProps extends LabeledAction {
+  /** The spoken name, when `label` is ambiguous without its surroundings. */
+  accessibilityLabel?: string;
   variant?: ButtonVariant;
   size?: 'large' | 'small';
   icon?: IconName;
@@ -29,6 +31,7 @@ interface ButtonProps extends LabeledAction {
 
 export function Button({
   label,
+  accessibilityLabel,
   onPress,
   variant = 'primary',
   size = 'large',
@@ -43,7 +46,7 @@ export function Button({
 
   return (
     <SpringPressable
-      aria-label={label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}

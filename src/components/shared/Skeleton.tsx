@@ -33,12 +33,13 @@ export function Skeleton({
 }
 
 interface SkeletonGroupProps {
+  label?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Pulses its `Skeleton` children together, and presents them to screen readers as one item. */
-export function SkeletonGroup({ style, children }: SkeletonGroupProps): ReactElement {
+export function SkeletonGroup({ label, style, children }: SkeletonGroupProps): ReactElement {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -52,7 +53,7 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps): ReactEle
     <Animated.View
       accessible
       role="progressbar"
-      aria-label={t('loading')}
+      aria-label={label ?? t('loading')}
       style={[style, pulseStyle]}
     >
       {children}
