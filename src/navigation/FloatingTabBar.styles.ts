@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { createUseStyles, radius, shadows, sizes, spacing } from '../theme';
 
-export const TALK_BUTTON_SIZE = 52;
+export const TALK_BUTTON_SIZE = 48;
 
 export const useStyles = createUseStyles(({ colors }) => ({
   bar: {
@@ -18,9 +18,11 @@ export const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  compactBar: { left: spacing.xs, right: spacing.xs },
   tabs: { ...StyleSheet.absoluteFill, flexDirection: 'row', paddingHorizontal: spacing.xs },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   label: { fontSize: 11, lineHeight: 16, letterSpacing: -0.2 },
+  compactLabel: { fontSize: 10, letterSpacing: -0.3 },
   talkButtonSpacer: { width: TALK_BUTTON_SIZE },
   talkButton: { boxShadow: shadows.accent },
 }));

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TALK_BUTTON_SIZE, useStyles } from './FloatingTabBar.styles';
 import { IconButton, SpringPressable, Text } from '../components/shared';
@@ -11,6 +11,9 @@ import { useTheme } from '../theme';
 import type { TabParamList } from '../types/navigation';
 
 type TabName = keyof TabParamList;
+
+// Below this width, the longest label fits only with smaller margins and type.
+const MIN_REGULAR_WIDTH = 370;
 
 const TAB_ICONS = {
   ConversationList: 'chatbubbles-outline',
@@ -23,11 +26,13 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useTabBarOffset();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   const tabs = state.routes.map((route, index) => (
     <TabButton
       key={route.key}
       name={route.name as TabName}
+      isCompact={isCompact}
       isSelected={index === state.index}
       onPress={() => {
         // `useScrollToTop` listens for this event.
@@ -39,7 +44,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
   const middleIndex = tabs.length / 2;
 
   return (
-    <View style={[styles.bar, { bottom }]}>
+    <View style={[styles.bar, isCompact && styles.compactBar, { bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {tabs.slice(0, middleIndex)}
         <View style={styles.talkButtonSpacer} />
@@ -61,11 +66,12 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
 
 interface TabButtonProps {
   name: TabName;
+  isCompact: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+function TabButton({ name, isCompact, isSelected, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -89,7 +95,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
-        style={styles.label}
+        style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}
       </Text>

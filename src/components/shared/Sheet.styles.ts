@@ -4,7 +4,7 @@ import { createUseStyles, radius, spacing } from '../../theme';
 
 export const useStyles = createUseStyles(({ colors }) => ({
   host: { flex: 1 },
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  layer: StyleSheet.absoluteFill,
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   background: {
     ...StyleSheet.absoluteFill,

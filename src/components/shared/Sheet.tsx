@@ -24,7 +24,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet sized to its content. `children` render in `SheetHost`, outside the route. */
+/**
+ * A bottom sheet sized to its content. `children` render in `SheetHost`, outside the route and one
+ * commit later, so the state of a text input must be kept inside them.
+ */
 export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement | null {
   const isVisible = useIsFocused() && isOpen;
 
@@ -70,7 +73,7 @@ function SheetPanel({ onClose, label, title, children }: Omit<SheetProps, 'isOpe
   useAnnouncement(label);
 
   return (
-    <Animated.View exiting={SlideOutDown} style={styles.layer}>
+    <Animated.View exiting={SlideOutDown} pointerEvents="box-none" style={styles.layer}>
       <BottomSheet
         // The library's defaults merge the content into one accessibility element named in English.
         accessible={false}

@@ -5,7 +5,6 @@ export const useStyles = createUseStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',

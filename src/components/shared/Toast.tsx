@@ -29,7 +29,7 @@ export function Toast({ request, onDismiss }: ToastProps): ReactElement {
   }, [request, onDismiss]);
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom }]}>
+    <KeyboardStickyView pointerEvents="box-none" style={[styles.container, { bottom }]}>
       <FadeIn style={[styles.toast, !action && styles.nonInteractive]}>
         <Text role="status" variant="bodySmall" color="onAccent" style={styles.message}>
           {message}
