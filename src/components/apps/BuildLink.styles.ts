@@ -1,0 +1,5 @@
+import { createUseStyles, spacing } from '../../theme';
+
+export const useStyles = createUseStyles(() => ({
+  notice: { paddingVertical: spacing.md },
+}));

@@ -1,0 +1,51 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '../../theme';
+import type { Build } from '../../types/api';
+import { Card, type IconName, LIST_ROW_TEXT_INSET, ListRow, Separator } from '../shared';
+
+const MAX_TITLE_LENGTH = 48;
+
+interface OpenBuildListProps {
+  builds: Build[];
+  onOpen: (buildId: string) => void;
+}
+
+function getAppearance({ status }: Build): { icon: IconName; tone: Tone } {
+  switch (status) {
+    case 'done':
+      return { icon: 'play', tone: 'success' };
+    case 'failed':
+      return { icon: 'alert-triangle', tone: 'warning' };
+    default:
+      return { icon: 'tool', tone: 'accent' };
+  }
+}
+
+function getTitle({ name, prompt }: Build): string {
+  const characters = [...(name || prompt).replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd() + ellipsis;
+}
+
+export function OpenBuildList({ builds, onOpen }: OpenBuildListProps): ReactElement {
+  const { t } = useTranslation('apps');
+
+  return (
+    <Card isPadded={false}>
+      {builds.map((build, index) => (
+        <Fragment key={build.id}>
+          {index > 0 && <Separator inset={LIST_ROW_TEXT_INSET} />}
+          <ListRow
+            {...getAppearance(build)}
+            title={getTitle(build)}
+            subtitle={t(`status.${build.status}`)}
+            hasChevron
+            onPress={() => onOpen(build.id)}
+          />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import { getErrorMessage } from './errorMessage';
+import type { Build } from '../types/api';
+
+/** Explains why a new build did not start or, without such an error, why `lastBuild` failed. */
+export function getBuildFailureMessage(
+  startError: Error | null,
+  lastBuild: Build | undefined,
+): string | null {
+  if (startError) {
+    return getErrorMessage(startError);
+  }
+  return lastBuild?.status === 'failed'
+    ? `${getErrorMessage({ code: lastBuild.errorCode })} ${lastBuild.refusal}`.trim()
+    : null;
+}

@@ -1,0 +1,10 @@
+import { createUseStyles, spacing } from '../../theme';
+
+const CELL_PADDING = spacing.md / 2;
+
+export const useStyles = createUseStyles(() => ({
+  grid: { paddingHorizontal: spacing.lg - CELL_PADDING },
+  skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '50%', padding: CELL_PADDING },
+  builds: { padding: CELL_PADDING },
+}));

@@ -1,0 +1,3 @@
+import type { AppDataWriteRequest } from './api';
+
+export type AppDataWrite = Required<AppDataWriteRequest> & { appId: string };
