@@ -1,4 +1,10 @@
-import { hashKey, useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
 

@@ -11,21 +11,21 @@ export const appsQuery = queryOptions({
 });
 
 export function createAppQuery(appId: string): QueryDefinition<MiniAppDetail> {
-  return queryOptions({
+  return queryOptions<MiniAppDetail>({
     queryKey: ['apps', appId],
     queryFn: async ({ signal }) => (await getApp({ path: { appId }, signal })).data,
   });
 }
 
 export function createVersionsQuery(appId: string): QueryDefinition<AppVersion[]> {
-  return queryOptions({
+  return queryOptions<AppVersion[]>({
     queryKey: ['apps', appId, 'versions'],
     queryFn: async ({ signal }) => (await listAppVersions({ path: { appId }, signal })).data,
   });
 }
 
 export function createAppDataQuery(appId: string): QueryDefinition<AppData> {
-  return queryOptions({
+  return queryOptions<AppData>({
     queryKey: ['appData', appId],
     queryFn: async ({ signal }) => (await getAppData({ path: { appId }, signal })).data,
   });

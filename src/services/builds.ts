@@ -1,7 +1,7 @@
 import { onlineManager, queryOptions } from '@tanstack/react-query';
 
-import { getBuild, listBuilds } from './api/generated';
 import { hasErrorCode } from './api/ApiError';
+import { getBuild, listBuilds } from './api/generated';
 import type { Cache } from './Cache';
 import type { QueryDefinition } from './queryClient';
 import type { Build, BuildDetail } from '../types/api';
@@ -17,7 +17,7 @@ export const openBuildsQuery = queryOptions({
 });
 
 export function createBuildQuery(buildId: string): QueryDefinition<BuildDetail> {
-  return queryOptions({
+  return queryOptions<BuildDetail>({
     queryKey: ['builds', buildId],
     queryFn: async ({ signal }) => (await getBuild({ path: { buildId }, signal })).data,
     refetchInterval: ({ state: { data, error } }) =>
@@ -33,6 +33,8 @@ export async function storeBuild(cache: Cache, build: BuildDetail): Promise<void
   await cache.updateQuery(createBuildQuery(build.id).queryKey, () => build);
   await cache.updateQuery(openBuildsQuery.queryKey, (builds = []) => {
     const otherBuilds = builds.filter(({ id }) => id !== build.id);
-    return build.status === 'cancelled' || isBuildSaved(build) ? otherBuilds : [build, ...otherBuilds];
+    return build.status === 'cancelled' || isBuildSaved(build)
+      ? otherBuilds
+      : [build, ...otherBuilds];
   });
 }

@@ -53,7 +53,9 @@ export async function downloadAppData(cache: Cache, appId: string): Promise<AppD
 async function removeUnlistedApps(cache: Cache, apps: MiniApp[]): Promise<void> {
   const appIds = apps.map(({ id }) => id);
 
-  await cache.updateQuery(downloadedAppsKey, (rows) => rows?.filter(({ id }) => appIds.includes(id)));
+  await cache.updateQuery(downloadedAppsKey, (rows) =>
+    rows?.filter(({ id }) => appIds.includes(id)),
+  );
   await cache.removeUnlistedQueries('apps', appIds);
   await cache.removeUnlistedQueries('appData', appIds);
 }

@@ -32,6 +32,7 @@ export function createSnapshot(
 
 export function isSnapshotOutdated(snapshot: AppDataSnapshot, { entries }: AppData): boolean {
   return entries.some(
-    ({ revision, writerId }) => revision > snapshot.latestRevision && writerId !== snapshot.writerId,
+    ({ revision, writerId }) =>
+      revision > snapshot.latestRevision && writerId !== snapshot.writerId,
   );
 }

@@ -59,13 +59,3 @@ def delete_app(*, user: User, app_id: UUID) -> None:
     app.delete()
     publish_change(user_id=app.user_id, resource=Resource.APPS, resource_id=app_id)
     publish_change(user_id=app.user_id, resource=Resource.BUILDS)
-
-
-@transaction.atomic
-def delete_all_apps(*, user: User) -> None:
-    """Delete the user's apps and builds. A running build stops at its next heartbeat."""
-    locked_app_ids = list(user.mini_apps.select_for_update().values_list("id", flat=True))
-    MiniApp.objects.filter(id__in=locked_app_ids).delete()
-    user.builds.all().delete()
-    publish_change(user_id=user.id, resource=Resource.APPS)
-    publish_change(user_id=user.id, resource=Resource.BUILDS)

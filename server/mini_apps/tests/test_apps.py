@@ -3,11 +3,9 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from core.changes import Change, Resource
-from mini_apps.export import export_apps
 from mini_apps.limits import MAX_APP_COUNT, MAX_DATA_BYTE_COUNT
-from mini_apps.models import AppData, AppVersion, Build, MiniApp
+from mini_apps.models import AppData, AppVersion, MiniApp
 from mini_apps.selectors import get_stored_values
-from mini_apps.services.apps import delete_all_apps
 from mini_apps.tests.factories import (
     AppDataFactory,
     AppVersionFactory,
@@ -132,21 +130,3 @@ def test_restore_returns_404_for_a_version_of_another_app(api_client, app):
     response = api_client.post(f"/apps/{app.id}/versions/{AppVersionFactory().id}/restore")
 
     assert response.status_code == 404
-
-
-def test_export_includes_versions_and_data(user, app):
-    AppDataFactory(app=app, key="habits", value='["Read"]')
-
-    [row] = export_apps(user=user)
-
-    assert row["versions"][0]["html"] == app.current_version.html
-    assert row["data"] == {"habits": ["Read"]}
-
-
-def test_delete_all_apps_spares_other_users(user, app, build):
-    other_app = MiniAppFactory()
-    other_build = BuildFactory()
-
-    delete_all_apps(user=user)
-
-    assert (MiniApp.objects.get(), Build.objects.get()) == (other_app, other_build)

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, seed, settings, strategies
+from hypothesis import given, settings, strategies
 
 from mini_apps.generation.edits import Edit, InvalidEditError, apply_edits, parse_edits
 from mini_apps.tests.documents import make_edit
@@ -43,8 +43,6 @@ def test_apply_edits_rejects_a_search_without_exactly_one_match(search):
         apply_edits("aaa b b", [Edit(search, "x")])
 
 
-@seed(1)
-@settings(deadline=None)
 @given(prefix=CODE, search=CODE, replacement=CODE, suffix=CODE)
 def test_an_edit_changes_only_its_match(prefix, search, replacement, suffix):
     unique_search = f"[{search}]"
@@ -53,8 +51,7 @@ def test_an_edit_changes_only_its_match(prefix, search, replacement, suffix):
     assert apply_edits(prefix + unique_search + suffix, edits) == prefix + replacement + suffix
 
 
-@seed(1)
-@settings(deadline=None, max_examples=500)
+@settings(max_examples=500)
 @given(source=REPETITIVE_TEXT, search=REPETITIVE_TEXT)
 def test_an_edit_applies_if_and_only_if_it_matches_once(source, search):
     match_count = sum(source.startswith(search, index) for index in range(len(source)))

@@ -39,10 +39,18 @@ function StageRow({ stage, build }: { stage: Build['status']; build: Build }): R
   const title = t(`status.${stage}`);
 
   return (
-    <View accessible role="listitem" aria-label={t(`progress.${state}`, { stage: title })} style={styles.stage}>
+    <View
+      accessible
+      role="listitem"
+      aria-label={t(`progress.${state}`, { stage: title })}
+      style={styles.stage}
+    >
       <StageMarker state={state} />
       <View style={styles.labels}>
-        <Text weight={isCurrent ? 'semiBold' : 'regular'} color={isCurrent ? 'text' : 'textSecondary'}>
+        <Text
+          weight={isCurrent ? 'semiBold' : 'regular'}
+          color={isCurrent ? 'text' : 'textSecondary'}
+        >
           {title}
         </Text>
         {isCurrent && build.lineCount > 0 && (

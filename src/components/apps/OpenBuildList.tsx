@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../../theme';
 import type { Build } from '../../types/api';
+import { truncateText } from '../../utils/truncateText';
 import { Card, type IconName, LIST_ROW_TEXT_INSET, ListRow, Separator } from '../shared';
 
 const MAX_TITLE_LENGTH = 48;
@@ -24,9 +25,7 @@ function getAppearance({ status }: Build): { icon: IconName; tone: Tone } {
 }
 
 function getTitle({ name, prompt }: Build): string {
-  const characters = [...(name || prompt).replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd() + ellipsis;
+  return name || truncateText(prompt.replace(/\s+/g, ' '), MAX_TITLE_LENGTH);
 }
 
 export function OpenBuildList({ builds, onOpen }: OpenBuildListProps): ReactElement {

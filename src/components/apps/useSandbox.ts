@@ -3,7 +3,12 @@ import { useRef, useState } from 'react';
 
 import { buildSandboxDocument } from '../../utils/sandbox/document';
 import { parseSandboxMessage, type SandboxFailure } from '../../utils/sandbox/messages';
-import { applyWrites, exceedsQuota, type StoredValues, type ValueWrite } from '../../utils/sandbox/storedValues';
+import {
+  applyWrites,
+  exceedsQuota,
+  type StoredValues,
+  type ValueWrite,
+} from '../../utils/sandbox/storedValues';
 
 export interface SandboxOptions {
   appHtml: string;

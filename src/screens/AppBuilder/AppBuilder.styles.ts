@@ -4,7 +4,12 @@ import { createUseStyles, spacing } from '../../theme';
 
 export const useStyles = createUseStyles(({ colors }) => ({
   ideas: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  introduction: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
   previewFooter: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@react-navigation/native';
 
 import { DescriptionStep } from './DescriptionStep';
 import { PreviewStep } from './PreviewStep';

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { useStyles } from './AppBuilder.styles';
 import { useDescriptionForm } from './hooks/useDescriptionForm';
-import { Banner, Button, Card, Chip, FormLayout, OfflineBanner, TextField } from '../../components/shared';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { Banner, Button, Card, Chip, FormLayout, TextField } from '../../components/shared';
 import { MAX_APP_NAME_LENGTH, MAX_PROMPT_LENGTH } from '../../config/miniAppLimits';
 import type { Build } from '../../types/api';
 
@@ -38,7 +39,10 @@ export function DescriptionStep({ previousBuild }: DescriptionStepProps): ReactE
         multiline
         label={t('builder.description')}
         placeholder={t('builder.descriptionPlaceholder')}
-        hint={t('builder.descriptionLength', { length: form.description.length, maxLength: MAX_PROMPT_LENGTH })}
+        hint={t('builder.descriptionLength', {
+          length: form.description.length,
+          maxLength: MAX_PROMPT_LENGTH,
+        })}
         error={form.descriptionError}
         maxLength={MAX_PROMPT_LENGTH}
         value={form.description}

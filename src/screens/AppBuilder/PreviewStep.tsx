@@ -53,7 +53,12 @@ export function PreviewStep({ build, onFixError }: PreviewStepProps): ReactEleme
           </Text>
           <View style={styles.previewButtons}>
             <StartOverButton buildId={build.id} />
-            <Button label={t('common:save')} isLoading={isPending} onPress={() => saveApp(values)} style={styles.previewButton} />
+            <Button
+              label={t('common:save')}
+              isLoading={isPending}
+              onPress={() => saveApp(values)}
+              style={styles.previewButton}
+            />
           </View>
         </View>
       )}

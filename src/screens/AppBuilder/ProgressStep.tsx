@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { useStyles } from './AppBuilder.styles';
 import { BuildProgress } from '../../components/apps/BuildProgress';
-import { Button, Card, FormLayout, IconCircle, OfflineBanner, Separator, Text } from '../../components/shared';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { Button, Card, FormLayout, IconCircle, Separator, Text } from '../../components/shared';
 import { useCancelBuild } from '../../hooks/useBuilds';
 import type { Build } from '../../types/api';
 
@@ -14,7 +15,12 @@ export function ProgressStep({ build }: { build: Build }): ReactElement {
   const { mutate: cancelBuild, isPending } = useCancelBuild();
 
   const cancelButton = (
-    <Button variant="secondary" label={t('builder.cancel')} isLoading={isPending} onPress={() => cancelBuild(build.id)} />
+    <Button
+      variant="secondary"
+      label={t('builder.cancel')}
+      isLoading={isPending}
+      onPress={() => cancelBuild(build.id)}
+    />
   );
 
   return (

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useStyles } from './AppRunner.styles';
 import { LoadedApp } from './LoadedApp';
-import { BarHeader, EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from '../../components/shared';
+import {
+  BarHeader,
+  EmptyState,
+  ErrorState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components/shared';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { hasErrorCode } from '../../services/api/ApiError';
 import { createAppDataQuery, createAppQuery } from '../../services/apps';
@@ -27,7 +34,12 @@ export function AppRunnerScreen({ route }: AppStackScreenProps<'AppRunner'>): Re
   return (
     <Screen background="surface" edges={['top', 'bottom']} avoidsKeyboard>
       {appResult.data && dataResult.data && !hasErrorCode(error, 'not_found') ? (
-        <LoadedApp key={appId} app={appResult.data} data={dataResult.data} scriptError={scriptError} />
+        <LoadedApp
+          key={appId}
+          app={appResult.data}
+          data={dataResult.data}
+          scriptError={scriptError}
+        />
       ) : (
         <>
           <BarHeader title={appResult.data?.name ?? t('list.title')} />

@@ -19,7 +19,11 @@ export function ConflictChoice({ appId, onRemoteCopyKept }: ConflictChoiceProps)
   const { cache, outbox } = useUserStore();
   const [isSheetOpen, setIsSheetOpen] = useState(true);
 
-  const { mutate: keepCopy, error, isPending } = useMutation({
+  const {
+    mutate: keepCopy,
+    error,
+    isPending,
+  } = useMutation({
     async mutationFn(copy: 'local' | 'remote') {
       if (copy === 'local') {
         await keepLocalCopy(cache, outbox, appId);
@@ -38,11 +42,25 @@ export function ConflictChoice({ appId, onRemoteCopyKept }: ConflictChoiceProps)
         action={{ label: t('conflict.choose'), onPress: () => setIsSheetOpen(true) }}
         style={styles.notice}
       />
-      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} label={t('conflict.title')} title={t('conflict.title')}>
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        label={t('conflict.title')}
+        title={t('conflict.title')}
+      >
         <Text color="textSecondary">{t('conflict.message')}</Text>
         {error && <Banner message={getErrorMessage(error)} />}
-        <Button label={t('conflict.keepLocal')} disabled={isPending} onPress={() => keepCopy('local')} />
-        <Button variant="secondary" label={t('conflict.keepRemote')} disabled={isPending} onPress={() => keepCopy('remote')} />
+        <Button
+          label={t('conflict.keepLocal')}
+          disabled={isPending}
+          onPress={() => keepCopy('local')}
+        />
+        <Button
+          variant="secondary"
+          label={t('conflict.keepRemote')}
+          disabled={isPending}
+          onPress={() => keepCopy('remote')}
+        />
       </Sheet>
     </>
   );

@@ -18,7 +18,12 @@ export function ImproveSheet({ improvement }: ImproveSheetProps): ReactElement {
   const { build, isSheetOpen, closeSheet } = improvement;
 
   return (
-    <Sheet isOpen={isSheetOpen} onClose={closeSheet} label={t('improve.title')} title={t('improve.title')}>
+    <Sheet
+      isOpen={isSheetOpen}
+      onClose={closeSheet}
+      label={t('improve.title')}
+      title={t('improve.title')}
+    >
       {build && isBuildRunning(build) ? (
         <>
           <Text color="textSecondary" numberOfLines={3}>
@@ -30,7 +35,12 @@ export function ImproveSheet({ improvement }: ImproveSheetProps): ReactElement {
         <InstructionForm improvement={improvement} />
       )}
       {build && (
-        <Button variant="secondary" label={t('improve.cancel')} isLoading={isCancelling} onPress={() => cancelBuild(build.id)} />
+        <Button
+          variant="secondary"
+          label={t('improve.cancel')}
+          isLoading={isCancelling}
+          onPress={() => cancelBuild(build.id)}
+        />
       )}
     </Sheet>
   );

@@ -6,7 +6,11 @@ import type { Improvement } from './hooks/useImprovement';
 import { Banner } from '../../components/shared';
 
 /** Keeps a running or failed improvement visible while its sheet is closed. */
-export function ImprovementNotice({ improvement }: { improvement: Improvement }): ReactElement | null {
+export function ImprovementNotice({
+  improvement,
+}: {
+  improvement: Improvement;
+}): ReactElement | null {
   const { t } = useTranslation('apps');
   const styles = useStyles();
   const { build, isSheetOpen, openSheet } = improvement;
@@ -19,6 +23,12 @@ export function ImprovementNotice({ improvement }: { improvement: Improvement })
   return build.status === 'failed' ? (
     <Banner message={t('improve.failed')} action={action} style={styles.notice} />
   ) : (
-    <Banner tone="accent" icon="tool" message={t('improve.running')} action={action} style={styles.notice} />
+    <Banner
+      tone="accent"
+      icon="tool"
+      message={t('improve.running')}
+      action={action}
+      style={styles.notice}
+    />
   );
 }

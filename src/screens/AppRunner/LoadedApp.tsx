@@ -25,7 +25,11 @@ export function LoadedApp({ app, data, scriptError }: LoadedAppProps): ReactElem
 
   return (
     <>
-      <RunnerToolbar app={app} onImprove={improvement.openSheet} onShowVersions={() => setIsVersionsOpen(true)} />
+      <RunnerToolbar
+        app={app}
+        onImprove={improvement.openSheet}
+        onShowVersions={() => setIsVersionsOpen(true)}
+      />
       <View style={styles.body}>
         <ImprovementNotice improvement={improvement} />
         <RunningApp

@@ -16,7 +16,11 @@ interface RunnerToolbarProps {
   onShowVersions: () => void;
 }
 
-export function RunnerToolbar({ app, onImprove, onShowVersions }: RunnerToolbarProps): ReactElement {
+export function RunnerToolbar({
+  app,
+  onImprove,
+  onShowVersions,
+}: RunnerToolbarProps): ReactElement {
   const { t } = useTranslation('apps');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();

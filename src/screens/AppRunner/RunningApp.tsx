@@ -6,7 +6,7 @@ import { useStyles } from './AppRunner.styles';
 import { ConflictChoice } from './ConflictChoice';
 import { useAppDataSync } from './hooks/useAppDataSync';
 import { AppSandbox } from '../../components/apps/AppSandbox';
-import { FailedEntryNotice } from '../../components/outbox/FailedEntryNotice';
+import { FailedEntryNotice } from '../../components/offline/FailedEntryNotice';
 import { Banner } from '../../components/shared';
 import { isConflict } from '../../services/appDataConflicts';
 import type { AppData, MiniAppDetail } from '../../types/api';
@@ -22,7 +22,10 @@ interface RunningAppProps {
 export function RunningApp({ app, data, onRestart, onFixError }: RunningAppProps): ReactElement {
   const { t } = useTranslation('apps');
   const styles = useStyles();
-  const { initialValues, isOutdated, hasWritten, failedEntries, queueWrite } = useAppDataSync(app.id, data);
+  const { initialValues, isOutdated, hasWritten, failedEntries, queueWrite } = useAppDataSync(
+    app.id,
+    data,
+  );
   const hasConflict = failedEntries.some(isConflict);
   const refusedEntry = failedEntries.find((entry) => !isConflict(entry));
 
@@ -51,7 +54,13 @@ export function RunningApp({ app, data, onRestart, onFixError }: RunningAppProps
           <FailedEntryNotice entry={refusedEntry} />
         </View>
       )}
-      <AppSandbox appHtml={app.html} title={app.name} initialValues={initialValues} onWrite={queueWrite} onFixError={onFixError} />
+      <AppSandbox
+        appHtml={app.html}
+        title={app.name}
+        initialValues={initialValues}
+        onWrite={queueWrite}
+        onFixError={onFixError}
+      />
     </>
   );
 }

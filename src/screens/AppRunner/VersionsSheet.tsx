@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStyles } from './AppRunner.styles';
-import { Badge, Banner, Button, Separator, Sheet, SkeletonRows, Text } from '../../components/shared';
+import {
+  Badge,
+  Banner,
+  Button,
+  Separator,
+  Sheet,
+  SkeletonRows,
+  Text,
+} from '../../components/shared';
 import { useUserStore } from '../../contexts/UserStoreProvider';
 import { useRegionalSettings } from '../../hooks/useRegionalSettings';
 import { getErrorMessage } from '../../i18n/errorMessage';
@@ -23,7 +31,12 @@ export function VersionsSheet({ app, isOpen, onClose }: VersionsSheetProps): Rea
   const { t } = useTranslation('apps');
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} label={t('versions.title')} title={t('versions.title')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      label={t('versions.title')}
+      title={t('versions.title')}
+    >
       <Text variant="bodySmall" color="textSecondary">
         {t('versions.hint')}
       </Text>
@@ -81,11 +94,16 @@ function VersionRow({ app, version, onRestored }: VersionRowProps): ReactElement
             {instruction}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {t('versions.createdAt', { day: formatDate(createdAt, settings), time: formatTime(createdAt, settings) })}
+            {t('versions.createdAt', {
+              day: formatDate(createdAt, settings),
+              time: formatTime(createdAt, settings),
+            })}
           </Text>
         </View>
         {version.id === app.currentVersionId ? (
-          <View><Badge label={t('versions.current')} icon="check" tone="accent" /></View>
+          <View>
+            <Badge label={t('versions.current')} icon="check" tone="accent" />
+          </View>
         ) : (
           <Button
             variant="secondary"

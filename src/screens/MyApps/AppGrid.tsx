@@ -44,7 +44,10 @@ export function AppGrid(): ReactElement {
 
   const buildList = (
     <FadeIn style={styles.builds}>
-      <OpenBuildList builds={builds} onOpen={(buildId) => navigation.navigate('AppBuilder', { buildId })} />
+      <OpenBuildList
+        builds={builds}
+        onOpen={(buildId) => navigation.navigate('AppBuilder', { buildId })}
+      />
     </FadeIn>
   );
 

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppGrid } from './AppGrid';
-import { OfflineBanner, Screen, TabHeader } from '../../components/shared';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { Screen, TabHeader } from '../../components/shared';
 import type { TabScreenProps } from '../../types/navigation';
 
 export function MyAppsScreen({ navigation }: TabScreenProps<'MyApps'>): ReactElement {
@@ -12,7 +13,11 @@ export function MyAppsScreen({ navigation }: TabScreenProps<'MyApps'>): ReactEle
     <Screen>
       <TabHeader
         title={t('list.title')}
-        action={{ icon: 'plus', label: t('list.build'), onPress: () => navigation.navigate('AppBuilder') }}
+        action={{
+          icon: 'plus',
+          label: t('list.build'),
+          onPress: () => navigation.navigate('AppBuilder'),
+        }}
       />
       <OfflineBanner />
       <AppGrid />

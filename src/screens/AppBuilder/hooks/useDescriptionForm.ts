@@ -51,7 +51,10 @@ export function useDescriptionForm(previousBuild: Build | undefined): Descriptio
   function submitForm(): void {
     setWasSubmitted(true);
     if (!isTooShort) {
-      startBuild({ description, name }, { onSuccess: ({ id }) => navigation.setParams({ buildId: id }) });
+      startBuild(
+        { description, name },
+        { onSuccess: ({ id }) => navigation.setParams({ buildId: id }) },
+      );
     }
   }
 

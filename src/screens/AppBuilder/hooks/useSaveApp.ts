@@ -8,7 +8,9 @@ import { playHaptic } from '../../../services/haptics';
 import type { BuildDetail, MiniAppDetail } from '../../../types/api';
 import type { StoredValues } from '../../../utils/sandbox/storedValues';
 
-export function useSaveApp(build: BuildDetail): UseMutationResult<MiniAppDetail, Error, StoredValues> {
+export function useSaveApp(
+  build: BuildDetail,
+): UseMutationResult<MiniAppDetail, Error, StoredValues> {
   const { cache } = useUserStore();
 
   return useMutation({

@@ -25,7 +25,9 @@ export function useAppDataSync(appId: string, data: AppData): AppDataSync {
   const { t } = useTranslation('apps');
   const { outbox } = useUserStore();
   const { showToast } = useOverlays();
-  const entries = useOutboxEntries(appDataWriteOperation).filter(({ payload }) => payload.appId === appId);
+  const entries = useOutboxEntries(appDataWriteOperation).filter(
+    ({ payload }) => payload.appId === appId,
+  );
   const unsentWrites = entries.map(({ payload }) => payload);
 
   const [snapshot] = useState(() => createSnapshot(data, unsentWrites, randomUUID()));
@@ -36,7 +38,12 @@ export function useAppDataSync(appId: string, data: AppData): AppDataSync {
 
     setHasWritten(true);
     outbox
-      .enqueue(appDataWriteOperation, { ...write, appId, baseRevision, writerId: snapshot.writerId })
+      .enqueue(appDataWriteOperation, {
+        ...write,
+        appId,
+        baseRevision,
+        writerId: snapshot.writerId,
+      })
       .catch(() => showToast({ message: t('runner.writeFailed') }));
   }
 

@@ -16,7 +16,10 @@ export function useAppMenu(): (app: MiniApp) => void {
   const { showOptionMenu, requestConfirmation, requestName, showToast } = useOverlays();
 
   function showFailure(error: Error, retry: () => void): void {
-    showToast({ message: getErrorMessage(error), action: { label: t('common:retry'), onPress: retry } });
+    showToast({
+      message: getErrorMessage(error),
+      action: { label: t('common:retry'), onPress: retry },
+    });
   }
 
   const renaming = useMutation({
@@ -60,7 +63,12 @@ export function useAppMenu(): (app: MiniApp) => void {
       title: app.name,
       options: [
         { label: t('common:rename'), icon: 'edit-2', onSelect: () => void promptRename(app) },
-        { label: t('common:delete'), icon: 'trash-2', isDestructive: true, onSelect: () => void promptDelete(app) },
+        {
+          label: t('common:delete'),
+          icon: 'trash-2',
+          isDestructive: true,
+          onSelect: () => void promptDelete(app),
+        },
       ],
     });
 }
