@@ -18,8 +18,8 @@ from smart_home.names import (
 )
 from smart_home.types import Device
 
-# "bedroom light" and "bathroom light" score 81; "kitchen ligth" and "kitchen light" score 92.
-MIN_SIMILARITY_SCORE = 88
+# "kitchen" scores 86 against "kitchin"; "bedroom" scores 67 against "bathroom".
+MIN_SIMILARITY_SCORE = 82
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -151,7 +151,10 @@ def _find_by_spelling(devices: Sequence[Device], name: str) -> list[Device]:
 
 
 def _is_misspelling(words: tuple[str, ...], candidate_words: tuple[str, ...]) -> bool:
-    if fuzz.ratio("".join(words), "".join(candidate_words)) < MIN_SIMILARITY_SCORE:
+    # Only the differing words are compared: shared ones would make long names look alike.
+    difference = "".join(word for word in words if word not in candidate_words)
+    candidate_difference = "".join(word for word in candidate_words if word not in words)
+    if fuzz.ratio(difference, candidate_difference) < MIN_SIMILARITY_SCORE:
         return False
     return _get_labels(words) == _get_labels(candidate_words)
 

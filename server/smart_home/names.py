@@ -65,8 +65,8 @@ def get_type_terms(device: Device) -> frozenset[str]:
 
 def get_all_terms(device: Device) -> frozenset[str]:
     """Return the terms of the device's names, area names and type."""
-    names = [*list_names(device), *list_area_names(device)]
-    return get_type_terms(device).union(*map(get_terms, names))
+    names = " ".join(list_names(device) + list_area_names(device))
+    return get_terms(names) | get_type_terms(device)
 
 
 @lru_cache(maxsize=256)

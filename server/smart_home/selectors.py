@@ -14,7 +14,7 @@ from smart_home.types import Device
 
 def find_link(*, user: User) -> HomeLink | None:
     """Return the user's link without loading its devices."""
-    return HomeLink.objects.filter(user=user).defer("device_rows").first()
+    return HomeLink.objects.filter(user=user).defer("device_table").first()
 
 
 def get_link(*, user: User) -> HomeLink:
@@ -26,7 +26,7 @@ def get_link(*, user: User) -> HomeLink:
 
 def list_devices(*, user: User) -> list[Device]:
     """Return the stored devices, or an empty list when no hub is linked."""
-    link = HomeLink.objects.filter(user=user).only("device_rows").first()
+    link = HomeLink.objects.filter(user=user).only("device_table").first()
     return link.devices if link else []
 
 

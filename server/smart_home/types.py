@@ -40,7 +40,8 @@ class LinkStatus(models.TextChoices):
     UNAUTHORIZED = "unauthorized"
 
 
-@dataclass(frozen=True, kw_only=True)
+# Not frozen: a request creates thousands, and a frozen dataclass is several times slower to create.
+@dataclass(slots=True)
 class Device:
     entity_id: str
     name: str

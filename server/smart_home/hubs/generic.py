@@ -28,15 +28,14 @@ class GenericHubClient:
         self._base_path = base_path
 
     async def fetch_devices(self) -> list[Device]:
-        response = await self._connection.send_request("GET", f"{self._base_path}/devices")
-        if not isinstance(response.body, list):
-            raise InvalidHubResponseError("GET /devices did not return a JSON array")
-        return build_device_list(filter(None, map(_parse_device, read_objects(response.body))))
+        return build_device_list(_parse_devices(await self._fetch_rows()))
 
     async def fetch_states(self, entity_ids: Sequence[str]) -> list[Device]:
         requested_ids = set(entity_ids)
-        devices = await self.fetch_devices()
-        return [device for device in devices if device.entity_id in requested_ids]
+        rows = await self._fetch_rows()
+        return _parse_devices(
+            [row for row in rows if read_entity_id(row.get("entityId")) in requested_ids]
+        )
 
     async def send_command(self, device: Device, command: Command) -> bool:
         body: JsonObject = {"entityId": device.entity_id, "command": command.name}
@@ -45,6 +44,16 @@ class GenericHubClient:
 
         response = await self._connection.send_request("POST", f"{self._base_path}/command", body)
         return response.is_success
+
+    async def _fetch_rows(self) -> list[JsonObject]:
+        response = await self._connection.send_request("GET", f"{self._base_path}/devices")
+        if not isinstance(response.body, list):
+            raise InvalidHubResponseError("GET /devices did not return a JSON array")
+        return read_objects(response.body)
+
+
+def _parse_devices(rows: list[JsonObject]) -> list[Device]:
+    return [device for row in rows if (device := _parse_device(row))]
 
 
 def _parse_device(row: JsonObject) -> Device | None:

@@ -27,7 +27,7 @@ class Migration(migrations.Migration):
                 ('token', core.fields.EncryptedTextField()),
                 ('status', models.CharField(choices=[('ok', 'Ok'), ('unreachable', 'Unreachable'), ('unauthorized', 'Unauthorized')], default='ok', max_length=20)),
                 ('last_checked_at', models.DateTimeField()),
-                ('device_rows', core.fields.EncryptedJSONField()),
+                ('device_table', core.fields.EncryptedJSONField()),
                 ('device_terms', core.fields.EncryptedTextField()),
                 ('devices_updated_at', models.DateTimeField()),
                 ('user', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, related_name='home_link', to=settings.AUTH_USER_MODEL)),

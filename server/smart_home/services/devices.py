@@ -77,5 +77,5 @@ def _store_devices(link: HomeLink, devices: list[Device]) -> None:
         return
 
     link.devices = devices
-    link.save(update_fields=["device_rows", "device_terms"])
+    link.save(update_fields=["device_table", "device_terms"])
     publish_change(user_id=link.user_id, resource=Resource.DEVICES)

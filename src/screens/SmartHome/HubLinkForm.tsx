@@ -1,7 +1,11 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useHubLinkForm } from './hooks/useHubLinkForm';
 import { useStyles } from './HubLinkForm.styles';
@@ -27,12 +31,23 @@ export function HubLinkForm({ currentAddress }: HubLinkFormProps): ReactElement 
   const { t } = useTranslation('home');
   const styles = useStyles();
   const tabBarClearance = useTabBarClearance();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const tokenInput = useRef<TextInput>(null);
   const { values, errors, isTesting, setValue, submitForm } = useHubLinkForm(currentAddress);
+
+  // On a small screen, the field with the error can be outside the viewport.
+  useEffect(() => {
+    if (errors.baseUrl) {
+      scrollView.current?.scrollTo({ y: 0 });
+    } else if (errors.token) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [errors.baseUrl, errors.token]);
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollView}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
