@@ -8,9 +8,12 @@ from assistant.types import RequestContext
 from llm.types import ToolCall
 
 NAME_WORD = r"[^\W\d_]+(?:[-'][^\W\d_]{2,})*"
+# Any other noun after "the" may be an idiom: "call the shots".
+ROLE = "babysitter|bank|boss|dentist|doctor|landlord|office|pharmacy|plumber|school|vet"
 CONTACT_PATTERN = re.compile(
-    rf"(?:my )?(?P<name>(?:(?:dr|mr|mrs|ms)\.? )?{NAME_WORD}(?P<second_word> {NAME_WORD})?)"
-    r"(?:'s (?:phone number|phone|number))?",
+    rf"(?:my |the (?=(?:{ROLE})$))?"
+    rf"(?P<name>(?:(?:dr|mr|mrs|ms)\.? )?{NAME_WORD}(?P<second_word> {NAME_WORD})?)"
+    r"(?:'s (?:cell|mobile|phone|number)(?: phone| number)?)?",
     re.IGNORECASE,
 )
 

@@ -11,6 +11,7 @@ from llm.types import ToolCall
         ("Please call Zoë O'Neill for me.", "Zoë O'Neill"),
         ("can you ring my mum?", "mum"),
         ("give Dr. Weber a call", "Dr. Weber"),
+        ("call the dentist", "dentist"),
         ("dial Sam's number", "Sam"),
     ],
 )
@@ -27,6 +28,7 @@ def test_call_request_passes_the_name(context, text, contact_name):
         "call it a day",
         "ring size chart",
         "call of duty",
+        "call the shots",
         "call an ambulance",
         "call 112",
         "call Sam tomorrow",
