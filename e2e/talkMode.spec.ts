@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import { expectNoSeriousAxeViolations } from './support/accessibility';
 import { getMessageList, startConversation } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { getHubToken, readHubState, submitHubLink } from './support/hub';
 import { resumeReply, scriptReply } from './support/llm';
 import { expectNotificationAt, getScheduledNotifications } from './support/notifications';
 import { createApiContext, signIn } from './support/signIn';
-import { HUB_URL } from './support/urls';
 
 async function openTalkMode(page: Page) {
   await page.getByRole('button', { name: /^Talk/ }).click();
@@ -55,12 +55,10 @@ test('calls a contact by voice alone', async ({ page, email }) => {
   await expect.poll(getDialedNumbers).toEqual(['+12025550143']);
 });
 
-test('turns on a light by voice alone', async ({ page, email, request }) => {
-  const token = `demo-${email}`;
-  const api = await createApiContext(email);
-  await expect(await api.put('/home/link', { data: { baseUrl: HUB_URL, token } })).toBeOK();
+test('turns on a light by voice alone', async ({ page, email }) => {
+  const token = getHubToken(email);
   await signIn(page, email);
-  await page.getByRole('tab', { name: 'Smart Home' }).click();
+  await submitHubLink(page, token);
   const tileSwitch = page.getByRole('switch', { name: 'Kitchen light' });
   await expect(tileSwitch).not.toBeChecked();
   await openTalkMode(page);
@@ -69,12 +67,7 @@ test('turns on a light by voice alone', async ({ page, email, request }) => {
   await speakToApp(page, 'go ahead');
   await speakToApp(page, 'stop');
 
-  const hubResponse = await request.get(`${HUB_URL}/devices`, {
-    headers: { Authorization: `Bearer ${token}` },
-  });
-  expect(await hubResponse.json()).toContainEqual(
-    expect.objectContaining({ name: 'Kitchen light', state: 'on' }),
-  );
+  expect(await readHubState(token, 'light.kitchen_light')).toBe('on');
   await expect(tileSwitch).toBeChecked();
 });
 
