@@ -21,11 +21,12 @@ export function buildFixedResponse(
 }
 
 function buildQuestion(action: ActionController, prompts: (string | undefined)[]): TalkResponse {
-  const { requestError, sentence, submittedAt } = action;
+  const { requestError, sentence, selectedChoiceId, submittedAt } = action;
   const response = buildFixedResponse('question', [requestError, sentence, ...prompts]);
 
-  // A second attempt can fail with the same text, which must be spoken again.
-  return requestError ? { ...response, key: `${submittedAt} ${response.key}` } : response;
+  // Another choice, or another failed attempt, can have the same text and must still be spoken.
+  const key = [response.key, selectedChoiceId, requestError && submittedAt].join(' ');
+  return { ...response, key };
 }
 
 function describeChoice(choice: ActionChoice, index: number): string {
