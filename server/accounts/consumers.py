@@ -2,13 +2,15 @@ import asyncio
 import json
 from typing import Any
 
-from channels.db import database_sync_to_async
+from channels.exceptions import DenyConnection
 from channels.generic.websocket import AsyncWebsocketConsumer
 
 from accounts.models import Session
 from accounts.services.sessions import resume_session
 from core.changes import get_group_name
+from core.database import run_in_database_thread
 
+UPDATES_PATH = "/updates"
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # The channel layer drops a group member after 24 hours; reconnecting renews the membership.
 MAX_CONNECTION_SECONDS = 12 * 60 * 60
@@ -22,12 +24,18 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
     token = ""
     close_timer: asyncio.Task[None]
 
-    async def connect(self) -> None:
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
         self.close_timer = asyncio.create_task(self._close_after(AUTHENTICATION_TIMEOUT_SECONDS))
-        await self.accept()
+        try:
+            await super().__call__(*args, **kwargs)
+        finally:
+            # Channels does not call disconnect() when the channel layer fails.
+            self.close_timer.cancel()
 
-    async def disconnect(self, code: int) -> None:
-        self.close_timer.cancel()
+    async def connect(self) -> None:
+        if self.scope["path"] != UPDATES_PATH:
+            raise DenyConnection
+        await self.accept()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.token:
@@ -45,7 +53,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
         await self._authenticate_or_close()
 
     async def _authenticate_or_close(self) -> Session | None:
-        session = await database_sync_to_async(resume_session)(token=self.token)
+        session = await run_in_database_thread(resume_session, token=self.token)
         if session is None:
             await self.close(UNAUTHORIZED_CLOSE_CODE)
         return session

@@ -54,5 +54,6 @@ def run_server(command, *, port, log_path, environment=None):
 
 
 def run_uvicorn(*, port, log_path, environment):
-    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", f"--port={port}"]
+    options = [f"--port={port}", "--ws-max-size=4096"]
+    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", *options]
     return run_server(command, port=port, log_path=log_path, environment=environment)

@@ -81,6 +81,14 @@ async def test_invalid_first_message_closes_the_socket(socket, text):
     assert await receive_close_code(socket) == UNAUTHORIZED_CLOSE_CODE
 
 
+async def test_socket_on_another_path_is_refused(socket):
+    socket.scope["path"] = "/unknown"
+
+    await socket.send_input({"type": "websocket.connect"})
+
+    assert await socket.receive_output(RECEIVE_TIMEOUT_SECONDS) == {"type": "websocket.close"}
+
+
 async def test_socket_without_a_token_times_out(socket, monkeypatch):
     monkeypatch.setattr("accounts.consumers.AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
 

@@ -1,3 +1,4 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -85,6 +86,26 @@ def test_tool_call_becomes_a_proposed_action_after_the_text(send_message, fake_l
     assert reply["content"].startswith("Good idea.\n\n")
     assert reply["action"]["type"] == "call_contact"
     assert reply["action"]["state"] == "proposed"
+
+
+def test_matched_intent_is_answered_without_the_llm(send_message, fake_llm):
+    _, end = send_message("Call Sam")
+
+    assert end["message"]["action"]["type"] == "call_contact"
+    assert fake_llm.requests == []
+
+
+def test_query_count_does_not_grow_with_the_conversation(send_message, user):
+    query_counts = []
+    for message_count in (2, 40):
+        conversation = ConversationFactory(user=user)
+        MessageFactory.create_batch(message_count, conversation=conversation)
+        record_query = Mock(side_effect=lambda execute, *args: execute(*args))
+        with connection.execute_wrapper(record_query):
+            send_message(conversationId=str(conversation.id))
+        query_counts.append(record_query.call_count)
+
+    assert 0 < query_counts[0] == query_counts[1]
 
 
 def test_reply_over_the_length_limit_is_cut_with_a_notice(send_message, fake_llm):

@@ -40,7 +40,8 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", f"Sayso <no-reply@{ALLOWED_HO
 PASSKEY_DOMAIN = env.str("PASSKEY_DOMAIN", ALLOWED_HOSTS[0])
 
 LOGGING["formatters"]["default"]["class"] = "core.log_formatter.RedactingFormatter"
-LOGGING["loggers"]["uvicorn"] = {"handlers": ["console"], "propagate": False}
+# At INFO, uvicorn logs client addresses and query strings. The proxy logs requests without them.
+LOGGING["loggers"]["uvicorn"] = {"handlers": ["console"], "level": "WARNING", "propagate": False}
 
 # Redis
 
