@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { FloatingTabBar } from './FloatingTabBar';
 import { PasskeyOfferSheet } from '../components/account/PasskeyOfferSheet';
+import { useAlertResponses } from '../hooks/useAlertResponses';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
 import { ConversationListScreen } from '../screens/ConversationList/ConversationListScreen';
 import { MyAppsScreen } from '../screens/MyApps/MyAppsScreen';
@@ -12,6 +13,8 @@ import type { TabParamList } from '../types/navigation';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useAlertResponses();
+
   return (
     <>
       <Tab.Navigator
