@@ -13,7 +13,7 @@ ROLE = "babysitter|bank|boss|dentist|doctor|landlord|office|pharmacy|plumber|sch
 CONTACT_PATTERN = re.compile(
     rf"(?:my |the (?=(?:{ROLE})$))?"
     rf"(?P<name>(?:(?:dr|mr|mrs|ms)\.? )?{NAME_WORD}(?P<second_word> {NAME_WORD})?)"
-    r"(?:'s (?:cell|mobile|phone|number)(?: phone| number)?)?",
+    r"(?:'s (?:cell|mobile|phone|number)(?: phone)?(?: number)?)?",
     re.IGNORECASE,
 )
 
