@@ -9,7 +9,8 @@ export function getBuildFailureMessage(
   if (startError) {
     return getErrorMessage(startError);
   }
-  return lastBuild?.status === 'failed'
-    ? `${getErrorMessage({ code: lastBuild.errorCode })} ${lastBuild.refusal}`.trim()
-    : null;
+  if (lastBuild?.status !== 'failed') {
+    return null;
+  }
+  return lastBuild.refusal || getErrorMessage({ code: lastBuild.errorCode });
 }

@@ -2,7 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from accounts.tests.factories import create_api_client
 from core.changes import Change, Resource
+from core.tests.concurrency import run_concurrently
 from mini_apps.limits import MAX_DATA_BYTE_COUNT
 from mini_apps.selectors import get_stored_values
 
@@ -79,6 +81,14 @@ def test_writer_conflicts_once_another_writer_replaced_its_value(put_value):
     put_value("2", baseRevision=revision, writerId=uuid4())
 
     assert put_value("3", writerId=writer_id).status_code == 409
+
+
+def test_only_one_of_two_simultaneous_writes_is_stored(transactional_db, user, app):
+    def put_unique_value():
+        body = {"key": "a", "value": f'"{uuid4()}"', "baseRevision": 0}
+        return create_api_client(user).put(f"/apps/{app.id}/data", body).status_code
+
+    assert sorted(run_concurrently(put_unique_value, call_count=2)) == [200, 409]
 
 
 def test_write_over_the_quota_keeps_the_stored_data(app, put_value):

@@ -1,8 +1,10 @@
 import asyncio
+import threading
 
 import pytest
 from asgiref.sync import sync_to_async
 
+from llm.safety import SAFETY_PROMPT
 from mini_apps import tasks
 from mini_apps.generation.document import BASE_CSS
 from mini_apps.limits import MAX_HTML_BYTE_COUNT
@@ -70,6 +72,12 @@ def test_build_fails_after_one_unsuccessful_repair(run_build, fake_llm):
     assert len(fake_llm.requests) == 2
 
 
+def test_build_passes_the_safety_prompt(run_build, fake_llm):
+    run_build()
+
+    assert fake_llm.requests[0]["messages"][0]["content"].startswith(SAFETY_PROMPT)
+
+
 def test_refusal_keeps_the_reason(run_build, fake_llm):
     fake_llm.queue_text("REFUSED: Betting is not for all ages.")
 
@@ -87,6 +95,13 @@ def test_content_filter_counts_as_a_refusal(run_build, fake_llm):
 
 def test_llm_error_fails_the_build(run_build, fake_llm):
     fake_llm.queue_error(401)
+
+    assert run_build()["errorCode"] == "build_unavailable"
+
+
+def test_stalled_llm_fails_the_build(run_build, fake_llm, monkeypatch):
+    monkeypatch.setattr(build_execution, "GENERATION_TIMEOUT_SECONDS", 0.1)
+    fake_llm.queue_text("<html>", threading.Event())
 
     assert run_build()["errorCode"] == "build_unavailable"
 

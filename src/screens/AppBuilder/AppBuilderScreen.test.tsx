@@ -100,7 +100,7 @@ it('retries a failed build with its description', async () => {
 it('explains a refusal', async () => {
   await openBuild({ status: 'failed', errorCode: 'build_refused', refusal: 'No betting apps.' });
 
-  expect(await screen.findByText(/all ages. No betting apps./)).toBeOnTheScreen();
+  expect(await screen.findByText('No betting apps.')).toBeOnTheScreen();
 });
 
 it('runs the saved app with what was entered in the preview', async () => {
