@@ -1,5 +1,5 @@
 import { getSeries, getStoredDurationMs } from './occurrences';
-import { findLatestStart, iterateStarts, type Series } from './recurrence';
+import { findLatestStart, listStarts, type Series } from './recurrence';
 import type { DeviceEvent } from '../../types/deviceCalendar';
 import type { EventItem } from '../../types/schedule';
 import { toWallClock } from '../wallClock';
@@ -7,18 +7,6 @@ import { toWallClock } from '../wallClock';
 const SHORTEST_MONTH_DAY_COUNT = 28;
 const FEBRUARY_INDEX = 1;
 const EXPANDED_OCCURRENCE_COUNT = 24;
-
-function listStarts(series: Series, notBefore: number, count: number): number[] {
-  const starts: number[] = [];
-
-  for (const start of iterateStarts(series, notBefore)) {
-    starts.push(start);
-    if (starts.length === count) {
-      break;
-    }
-  }
-  return starts;
-}
 
 /** A phone's own rules skip a month that lacks the day, where ours fall on its last day. */
 function dependsOnMonthLength({ firstStart, recurrence, timeZone }: Series): boolean {

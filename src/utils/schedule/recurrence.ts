@@ -77,6 +77,18 @@ export function* iterateStarts(series: Series, notBefore: number): Generator<num
   }
 }
 
+export function listStarts(series: Series, notBefore: number, count: number): number[] {
+  const starts: number[] = [];
+
+  for (const start of iterateStarts(series, notBefore)) {
+    starts.push(start);
+    if (starts.length === count) {
+      break;
+    }
+  }
+  return starts;
+}
+
 export function findLatestStart(series: Series, notAfter: number): number | undefined {
   const { firstStart, recurrence } = series;
   const notBefore = recurrence
