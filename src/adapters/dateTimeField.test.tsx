@@ -5,7 +5,13 @@ import { Platform } from 'react-native';
 import { NativeDateTimeField } from './dateTimeField';
 import { BERLIN_SETTINGS } from '../../dev/testing/scheduleBuilders';
 
-const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const openDialog = DateTimePickerAndroid.open;
 const onChange = jest.fn();
 
 /** Returns the props of iOS's inline picker, or of the dialog that a press opens on Android. */

@@ -1,15 +1,20 @@
-import nativeModule from 'expo-calendar/build/ExpoCalendar';
+import { requireNativeModule } from 'expo-modules-core';
 import { Platform } from 'react-native';
 
 import { nativeDeviceCalendar } from './deviceCalendar';
 
 // Only the native module is replaced, so the library's own JavaScript runs.
-jest.mock('expo-calendar/build/ExpoCalendar', () => ({
-  ExpoCalendar: class {},
-  ExpoCalendarAttendee: class {},
-  ExpoCalendarEvent: class {},
-  ExpoCalendarReminder: class {},
-}));
+jest.mock('expo-modules-core', () => {
+  const calendarModule = {
+    ExpoCalendar: class {},
+    ExpoCalendarAttendee: class {},
+    ExpoCalendarEvent: class {},
+    ExpoCalendarReminder: class {},
+  };
+  return { ...jest.requireActual('expo-modules-core'), requireNativeModule: () => calendarModule };
+});
+
+const nativeModule = requireNativeModule('CalendarNext');
 
 const HOLIDAYS = { id: 'holidays', title: 'Holidays', allowsModifications: false };
 const WORK = { id: 'work', title: 'Work', allowsModifications: true };
