@@ -11,7 +11,8 @@ jest.mock('expo-modules-core', () => {
     ExpoCalendarEvent: class {},
     ExpoCalendarReminder: class {},
   };
-  return { ...jest.requireActual('expo-modules-core'), requireNativeModule: () => calendarModule };
+  const core = jest.requireActual('expo-modules-core');
+  return { ...core, requireNativeModule: (name) => name === 'CalendarNext' ? calendarModule : core.requireNativeModule(name) };
 });
 
 const nativeModule = requireNativeModule('CalendarNext');

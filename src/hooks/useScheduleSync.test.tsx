@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { useScheduleSync } from './useScheduleSync';
-import { setAppState } from '../../dev/testing/appState';
+import { emitAppState } from '../../dev/testing/appState';
 import { createErrorResponse } from '../../dev/api/responses';
 import { renderHookWithProviders } from '../../dev/testing/render';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -47,7 +47,7 @@ it('restores a lost notification on return to the foreground', async () => {
   await renderSyncedApp();
   await adapters.notifications.clearAll();
 
-  await setAppState('active');
+  emitAppState('active');
 
   await waitForCopyAndAlertCount(1);
 });
