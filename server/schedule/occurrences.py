@@ -1,7 +1,7 @@
 """Expansion of rows into occurrences. Titles stay encrypted until an occurrence is returned."""
 
 import heapq
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from itertools import islice
@@ -44,14 +44,43 @@ class Span(NamedTuple):
     end: datetime | None
 
 
-def iterate_spans(candidate: Candidate, *, start: datetime, time_zone: ZoneInfo) -> Iterator[Span]:
-    """Yield the open occurrences in progress at start or later, with dates in time_zone."""
-    if candidate.all_day:
-        return _iterate_all_day_spans(candidate, start, time_zone)
-    return _iterate_timed_spans(candidate, start.astimezone(UTC))
+def expand_next(
+    candidates: list[Candidate], *, start: datetime, time_zone: ZoneInfo, limit: int
+) -> list[Occurrence]:
+    spans = _find_first_spans(candidates, start, time_zone, limit)
+    return [_build_occurrence(span) for span in spans]
 
 
-def find_overdue_span(candidate: Candidate, *, now: datetime) -> Span | None:
+def expand_range(
+    candidates: list[Candidate], *, start: datetime, end: datetime, time_zone: ZoneInfo, limit: int
+) -> list[Occurrence]:
+    # A candidate whose first span is not among the earliest has no other span among them.
+    span_sequences = (
+        _iterate_spans(span.candidate, start, time_zone)
+        for span in _find_first_spans(candidates, start, time_zone, limit)
+    )
+    spans = heapq.merge(*span_sequences, key=attrgetter("start"))
+    return [_build_occurrence(span) for span in islice(spans, limit) if span.start < end]
+
+
+def expand_overdue(candidates: list[Candidate], *, now: datetime, limit: int) -> list[Occurrence]:
+    spans = (span for candidate in candidates if (span := _find_overdue_span(candidate, now)))
+    latest_spans = heapq.nlargest(limit, spans, key=attrgetter("start"))
+    return [_build_occurrence(span) for span in latest_spans]
+
+
+def _find_first_spans(
+    candidates: list[Candidate], start: datetime, time_zone: ZoneInfo, limit: int
+) -> list[Span]:
+    first_spans = (
+        span
+        for candidate in candidates
+        for span in islice(_iterate_spans(candidate, start, time_zone), 1)
+    )
+    return heapq.nsmallest(limit, first_spans, key=attrgetter("start"))
+
+
+def _find_overdue_span(candidate: Candidate, now: datetime) -> Span | None:
     """Return the latest occurrence at or before now, unless it is ticked."""
     start = find_latest_start(
         first_start=candidate.get_local_start(), recurrence=candidate.recurrence, not_after=now
@@ -61,12 +90,7 @@ def find_overdue_span(candidate: Candidate, *, now: datetime) -> Span | None:
     return Span(candidate, start, None)
 
 
-def merge_spans(span_sequences: Iterable[Iterable[Span]], *, limit: int) -> list[Occurrence]:
-    spans = heapq.merge(*span_sequences, key=attrgetter("start"))
-    return [build_occurrence(span) for span in islice(spans, limit)]
-
-
-def build_occurrence(span: Span) -> Occurrence:
+def _build_occurrence(span: Span) -> Occurrence:
     candidate = span.candidate
     return Occurrence(
         kind=candidate.kind,
@@ -84,6 +108,13 @@ def _is_ticked(candidate: Candidate, start: datetime) -> bool:
     if candidate.recurrence is None or candidate.completed_through is None:
         return False
     return start <= candidate.completed_through
+
+
+def _iterate_spans(candidate: Candidate, start: datetime, time_zone: ZoneInfo) -> Iterator[Span]:
+    """Yield the open occurrences in progress at start or later, with dates in time_zone."""
+    if candidate.all_day:
+        return _iterate_all_day_spans(candidate, start, time_zone)
+    return _iterate_timed_spans(candidate, start.astimezone(UTC))
 
 
 def _iterate_timed_spans(candidate: Candidate, range_start: datetime) -> Iterator[Span]:

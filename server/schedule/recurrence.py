@@ -75,6 +75,8 @@ def _iterate_by_month(
     months = range(1, 13) if recurrence["frequency"] == "monthly" else [first_day.month]
     for year in count(earliest_day.year):
         for month in months:
+            if (year, month) < (earliest_day.year, earliest_day.month):
+                continue
             _, month_length = monthrange(year, month)
             day = date(year, month, min(month_day, month_length))
             if day >= earliest_day:

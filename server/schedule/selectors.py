@@ -1,6 +1,4 @@
 from datetime import UTC, datetime, timedelta
-from itertools import islice, takewhile
-from operator import attrgetter
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -12,13 +10,7 @@ from django.shortcuts import get_object_or_404
 from accounts.models import User
 from schedule.all_day import encode_date
 from schedule.models import Event, Reminder
-from schedule.occurrences import (
-    Candidate,
-    build_occurrence,
-    find_overdue_span,
-    iterate_spans,
-    merge_spans,
-)
+from schedule.occurrences import Candidate, expand_next, expand_overdue, expand_range
 from schedule.types import Occurrence
 
 IS_ONE_OFF = Q(recurrence__isnull=True)
@@ -63,7 +55,7 @@ def list_occurrences(
         *_read_upcoming_events(events, start, time_zone, limit),
         *_read_upcoming_reminders(reminders, start, limit),
     ]
-    return _expand_in_range(candidates, start, end, time_zone, limit)
+    return expand_range(candidates, start=start, end=end, time_zone=time_zone, limit=limit)
 
 
 def list_next_occurrences(
@@ -74,11 +66,7 @@ def list_next_occurrences(
         *_read_upcoming_events(list_events(user=user), start, time_zone, limit),
         *_read_upcoming_reminders(list_reminders(user=user), start, limit),
     ]
-    first_spans = (
-        islice(iterate_spans(candidate, start=start, time_zone=time_zone), 1)
-        for candidate in candidates
-    )
-    return merge_spans(first_spans, limit=limit)
+    return expand_next(candidates, start=start, time_zone=time_zone, limit=limit)
 
 
 def list_overdue_reminders(*, user: User, now: datetime, limit: int) -> list[Occurrence]:
@@ -88,10 +76,7 @@ def list_overdue_reminders(*, user: User, now: datetime, limit: int) -> list[Occ
         reminders.filter(IS_ONE_OFF, done=False, due_at__lte=now).order_by("-due_at")[:limit],
         reminders.filter(IS_SERIES, is_alarm=False, due_at__lte=now),
     )
-
-    spans = [span for candidate in candidates if (span := find_overdue_span(candidate, now=now))]
-    spans.sort(key=attrgetter("start"), reverse=True)
-    return [build_occurrence(span) for span in spans[:limit]]
+    return expand_overdue(candidates, now=now, limit=limit)
 
 
 def list_overlapping_events(  # noqa: PLR0913
@@ -110,20 +95,7 @@ def list_overlapping_events(  # noqa: PLR0913
         events = events.exclude(id=excluded_event_id)
 
     candidates = _read_upcoming_events(events, start, time_zone, limit)
-    return _expand_in_range(candidates, start, range_end, time_zone, limit)
-
-
-def _expand_in_range(
-    candidates: list[Candidate], start: datetime, end: datetime, time_zone: ZoneInfo, limit: int
-) -> list[Occurrence]:
-    span_sequences = (
-        takewhile(
-            lambda span: span.start < end,
-            iterate_spans(candidate, start=start, time_zone=time_zone),
-        )
-        for candidate in candidates
-    )
-    return merge_spans(span_sequences, limit=limit)
+    return expand_range(candidates, start=start, end=range_end, time_zone=time_zone, limit=limit)
 
 
 def _read_upcoming_events(

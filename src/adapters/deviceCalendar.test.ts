@@ -1,21 +1,18 @@
-import { requireNativeModule } from 'expo-modules-core';
+import 'expo';
 import { Platform } from 'react-native';
 
-import { nativeDeviceCalendar } from './deviceCalendar';
-
 // Only the native module is replaced, so the library's own JavaScript runs.
-jest.mock('expo-modules-core', () => {
-  const calendarModule = {
-    ExpoCalendar: class {},
-    ExpoCalendarAttendee: class {},
-    ExpoCalendarEvent: class {},
-    ExpoCalendarReminder: class {},
-  };
-  const core = jest.requireActual('expo-modules-core');
-  return { ...core, requireNativeModule: (name) => name === 'CalendarNext' ? calendarModule : core.requireNativeModule(name) };
-});
+const nativeModule = {
+  ExpoCalendar: class {},
+  ExpoCalendarAttendee: class {},
+  ExpoCalendarEvent: class {},
+  ExpoCalendarReminder: class {},
+};
+jest
+  .spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule')
+  .mockReturnValue(nativeModule);
 
-const nativeModule = requireNativeModule('CalendarNext');
+const { nativeDeviceCalendar } = jest.requireActual('./deviceCalendar');
 
 const HOLIDAYS = { id: 'holidays', title: 'Holidays', allowsModifications: false };
 const WORK = { id: 'work', title: 'Work', allowsModifications: true };

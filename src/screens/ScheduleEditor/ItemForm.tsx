@@ -41,11 +41,7 @@ export function ItemForm({ item, kind }: ItemFormProps): ReactElement {
   const styles = useStyles();
   const { timeZone } = useRegionalSettings();
   const { permission } = useNotificationPermission();
-  const { isSaveRefused, saveItem, deleteItem, ...formState } = useScheduleForm(
-    item,
-    kind,
-    timeZone,
-  );
+  const { saveError, saveItem, deleteItem, ...formState } = useScheduleForm(item, kind, timeZone);
   const { form, errors, changeForm } = formState;
   const types = TYPE_CHOICES[item?.kind ?? 'new'];
 
@@ -54,9 +50,9 @@ export function ItemForm({ item, kind }: ItemFormProps): ReactElement {
   );
   const footer = (
     <>
-      {isSaveRefused && (
+      {saveError !== undefined && (
         <Text variant="bodySmall" color="error" align="center" style={styles.footerError}>
-          {t('editor.fixErrors')}
+          {t('editor.notSaved', { reason: saveError })}
         </Text>
       )}
       <Button label={t('common:save')} onPress={() => void saveItem()} />

@@ -74,7 +74,7 @@ it('saves a past time only after it is corrected', async () => {
   const { api } = await openNewItem('Reminder');
   fillField('When: time', '08:00');
   pressSave();
-  await screen.findByText(/That time has already passed/);
+  await screen.findByText(/Not saved yet. That time has already passed/);
 
   fillField('When: time', '20:00');
   pressSave();

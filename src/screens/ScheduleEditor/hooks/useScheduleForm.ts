@@ -19,13 +19,14 @@ export interface FormState {
 }
 
 interface ScheduleFormController extends FormState {
-  isSaveRefused: boolean;
+  /** The first error, once the user has tried to save. Its field may be scrolled out of view. */
+  saveError: string | undefined;
   saveItem: () => Promise<void>;
   deleteItem: (item: ScheduleItem) => Promise<void>;
 }
 
-function hasErrors(errors: FormErrors): boolean {
-  return Object.values(errors).some(Boolean);
+function findFirstError(errors: FormErrors): string | undefined {
+  return Object.values(errors).find(Boolean);
 }
 
 /** Edits `item`, or a new item of the given `kind` when `item` is undefined. */
@@ -60,7 +61,7 @@ export function useScheduleForm(
   async function saveItem(): Promise<void> {
     const savedAt = Date.now();
     setSubmittedAt(savedAt);
-    if (hasErrors(validateForm(form, savedForm, savedAt))) {
+    if (findFirstError(validateForm(form, savedForm, savedAt))) {
       playHaptic('failure');
       return;
     }
@@ -89,7 +90,7 @@ export function useScheduleForm(
     form,
     // An empty title is an error only after the user has tried to save.
     errors: submittedAt === null ? { ...errors, title: undefined } : errors,
-    isSaveRefused: submittedAt !== null && hasErrors(errors),
+    saveError: submittedAt === null ? undefined : findFirstError(errors),
     changeForm: (changes) => setForm((currentForm) => ({ ...currentForm, ...changes })),
     saveItem,
     deleteItem,
