@@ -8,9 +8,9 @@ import type { ScheduleItem } from '../../src/types/schedule';
 import { createFakeAdapters } from '../adapters';
 import { createFakeApi } from '../api';
 
-/** Creates an account with `items`, on a phone in Berlin whose clock runs on from `NOW`. */
+/** Creates an account with `items`, on a phone in Berlin whose fake clock starts at `NOW`. */
 export function createScheduleEnvironment(...items: ScheduleItem[]): TestEnvironment {
-  jest.useFakeTimers({ now: NOW, advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.useFakeTimers({ now: NOW, doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.spyOn(regionalSettings, 'readRegionalSettings').mockReturnValue(BERLIN_SETTINGS);
 
   const api = createFakeApi();

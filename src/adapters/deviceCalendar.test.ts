@@ -1,5 +1,6 @@
-import 'expo';
 import { Platform } from 'react-native';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 // Only the native module is replaced, so the library's own JavaScript runs.
 const nativeModule = {
@@ -8,9 +9,10 @@ const nativeModule = {
   ExpoCalendarEvent: class {},
   ExpoCalendarReminder: class {},
 };
-jest
-  .spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule')
-  .mockReturnValue(nativeModule);
+const modulesCore = jest.requireMock('expo-modules-core');
+const { requireNativeModule } = modulesCore;
+modulesCore.requireNativeModule = (name) =>
+  name === 'CalendarNext' ? nativeModule : requireNativeModule(name);
 
 const { nativeDeviceCalendar } = jest.requireActual('./deviceCalendar');
 
