@@ -15,7 +15,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: colors.successTint,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
   texts: { flex: 1 },

@@ -97,6 +97,19 @@ describe('several matches', () => {
     expect(await screen.findByText('Which number shall I use for Alex Rivera?')).toBeOnTheScreen();
   });
 
+  it('shows eight matches and says that there are more', async () => {
+    adapters.contacts.setContacts(
+      Array.from({ length: 9 }, (_value, index) => ({
+        name: `Alex ${index}`,
+        phones: [{ number: `555-010${index}`, label: null }],
+      })),
+    );
+    await renderCall('Alex');
+
+    expect(await screen.findAllByRole('radio')).toHaveLength(8);
+    expect(screen.getByText(/More contacts match/)).toBeOnTheScreen();
+  });
+
   it('opens the dialer with the picked number', async () => {
     await renderCall('Alex');
 

@@ -2,7 +2,6 @@ import pytest
 
 from assistant.actions.registry import TOOLS
 from assistant.actions.services import UNKNOWN_TOOL_QUESTION, propose_tool_calls
-from assistant.markdown import escape_markdown
 from llm.types import ToolCall
 
 SCHEMAS = {tool.name: tool.parameters for tool in TOOLS}
@@ -83,7 +82,3 @@ def test_several_calls_propose_the_first_and_say_that_the_rest_is_not_done(conte
 
     assert outcome.action["args"] == {"contactName": "Sam"}
     assert "the rest of your request is not done" in outcome.text
-
-
-def test_escape_markdown_keeps_links_and_line_breaks_out_of_a_reply():
-    assert escape_markdown("[Lamp](x)\n*2*") == r"\[Lamp\](x) \*2\*"

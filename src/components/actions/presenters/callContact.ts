@@ -4,6 +4,8 @@ import type { CallContactAction } from '../../../types/api';
 import type { ContactNumber } from '../../../utils/contactMatching';
 import type { ActionChoice, ActionPresentation, PresenterContext } from '../types';
 
+const MAX_CHOICE_COUNT = 8;
+
 export function presentCallContact(
   { args, state, error }: CallContactAction,
   { contactLookup, selectedChoiceId }: PresenterContext,
@@ -26,11 +28,11 @@ export function presentCallContact(
         : undefined,
     changedResources: [],
     dialableNumber: target?.dialableNumber,
-    ...(state === 'proposed' && (presentBlocker(contactLookup) ?? presentNumbers(numbers))),
+    ...(state === 'proposed' && (presentBlocker(contactLookup, name) ?? presentNumbers(numbers))),
   };
 }
 
-function presentBlocker(lookup: ContactLookup): Partial<ActionPresentation> | null {
+function presentBlocker(lookup: ContactLookup, contactName: string): Partial<ActionPresentation> | null {
   const { result } = lookup;
 
   if (lookup.hasError) {
@@ -60,6 +62,7 @@ function presentBlocker(lookup: ContactLookup): Partial<ActionPresentation> | nu
       blockedStatus: 'unavailable',
       icon: 'user-x',
       sentence: i18n.t('errors:contact_not_found'),
+      details: [{ label: i18n.t('actions:call.searchedName'), value: contactName }],
       recovery: result.access === 'limited' ? shareMore : undefined,
     };
   }
@@ -78,7 +81,8 @@ function presentNumbers(numbers: ContactNumber[]): Partial<ActionPresentation> {
       otherNames.length > 0
         ? i18n.t('actions:call.choosePerson')
         : i18n.t('actions:call.chooseNumber', { name }),
-    choices: numbers.map(createChoice),
+    choices: numbers.slice(0, MAX_CHOICE_COUNT).map(createChoice),
+    warning: numbers.length > MAX_CHOICE_COUNT ? i18n.t('actions:call.moreMatches') : undefined,
   };
 }
 
