@@ -6,9 +6,9 @@ import {
   requestPermissionsAsync,
 } from 'expo-contacts';
 
+import { toPermissionState } from './permissionState';
 import type { Contact, ContactPhone } from '../types/contacts';
 import type { PermissionState } from '../types/permissions';
-import { toPermissionState } from './permissionState';
 
 export interface ContactsAdapter {
   getPermission(): Promise<PermissionState>;

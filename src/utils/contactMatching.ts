@@ -1,6 +1,6 @@
-import type { Contact, ContactPhone } from '../types/contacts';
 import { getDialableNumber } from './phoneNumber';
 import { splitIntoWords } from './words';
+import type { Contact, ContactPhone } from '../types/contacts';
 
 export interface ContactNumber extends ContactPhone {
   name: string;

@@ -53,6 +53,6 @@ def _propose_tool_call(tool_call: ToolCall, context: RequestContext) -> Proposal
         "args": proposal.args,
         "state": ActionState.PROPOSED,
         "error": None,
-        "toolArguments": {name: arguments[name] for name in serializer.fields if name in arguments},
+        "toolArguments": {name: arguments[name] for name in arguments if name in serializer.fields},
     }
     return ProposalOutcome(text=proposal.text, action=action)

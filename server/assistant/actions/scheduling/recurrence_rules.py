@@ -39,4 +39,6 @@ def move_recurrence(recurrence: Recurrence, *, first_day: date) -> Recurrence:
         return recurrence
     if len(weekdays) > 1:
         raise ClarificationError(AMBIGUOUS_MOVE_QUESTION)
-    return parse_recurrence(recurrence["frequency"], first_day=first_day)
+    if weekdays:
+        return {"frequency": "weekly", "weekdays": [first_day.isoweekday()]}
+    return {"frequency": recurrence["frequency"]}

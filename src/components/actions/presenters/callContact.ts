@@ -32,7 +32,10 @@ export function presentCallContact(
   };
 }
 
-function presentBlocker(lookup: ContactLookup, contactName: string): Partial<ActionPresentation> | null {
+function presentBlocker(
+  lookup: ContactLookup,
+  contactName: string,
+): Partial<ActionPresentation> | null {
   const { result } = lookup;
 
   if (lookup.hasError) {
