@@ -8,10 +8,7 @@ import {
 } from './environment';
 import { App } from '../../src/App';
 
-/**
- * Starts the whole app and resolves when its first screen is shown. To restart it, unmount it and
- * call this again with the same `api` and `adapters`.
- */
+/** Starts the whole app and resolves when its first screen is shown. */
 export async function renderApp(
   options?: EnvironmentOptions,
 ): Promise<RenderResult & TestEnvironment> {
@@ -20,4 +17,10 @@ export async function renderApp(
 
   await screen.findAllByRole('button');
   return { ...result, ...environment };
+}
+
+/** Ends the running app and starts it again with the same storage, adapters and server. */
+export function restartApp({ api, adapters }: TestEnvironment): ReturnType<typeof renderApp> {
+  screen.unmount();
+  return renderApp({ api, adapters, isSignedIn: false });
 }

@@ -16,19 +16,26 @@ export function usePagedQuery<Item>(
   options: PagedQuery<Item>,
 ): PagedQueryState & { items: Item[] | undefined } {
   const query = useInfiniteQuery(options);
-  const { data, error, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
+  const { data, error, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
   const items = useMemo(() => data && flattenPages(data), [data]);
+
+  async function fetchNextPage(): Promise<void> {
+    if (!hasNextPage || isFetchingNextPage) {
+      return;
+    }
+    // Fetching a page cancels a running refetch, which would leave the loaded pages outdated.
+    if (isFetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage();
+  }
 
   return {
     items,
     error,
     isLoadingMore: isFetchingNextPage,
     hasLoadMoreFailed: isFetchNextPageError,
-    loadMore() {
-      if (hasNextPage && !isFetchingNextPage) {
-        void query.fetchNextPage();
-      }
-    },
+    loadMore: () => void fetchNextPage(),
     reload: () => void query.refetch(),
   };
 }

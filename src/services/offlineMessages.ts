@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { Cache } from './Cache';
 import { createMessagesQuery } from './messages';
 import type { Conversation } from '../types/api';
@@ -12,11 +14,22 @@ export async function refreshOfflineMessages(
   const conversationIds = conversations.map(({ id }) => id);
   await cache.removeUnlistedQueries('messages', conversationIds);
 
-  for (const id of conversationIds.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
-    // With an infinite stale time, only a query that a live update invalidated is fetched again.
-    await cache.queryClient.prefetchInfiniteQuery({
-      ...createMessagesQuery(id),
-      staleTime: Infinity,
-    });
+  for (const conversation of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
+    await prefetchMessages(cache.queryClient, conversation);
+  }
+}
+
+async function prefetchMessages(
+  queryClient: QueryClient,
+  { id, preview }: Conversation,
+): Promise<void> {
+  const query = createMessagesQuery(id);
+  // This restores the stored row, and sends a request only without one or after a live update.
+  await queryClient.prefetchInfiniteQuery({ ...query, staleTime: Infinity });
+
+  // The preview reveals messages that arrived while the app was closed.
+  const newestMessage = queryClient.getQueryData(query.queryKey)?.pages[0]?.results[0];
+  if (newestMessage && !newestMessage.content.startsWith(preview)) {
+    await queryClient.refetchQueries({ queryKey: query.queryKey, type: 'inactive' });
   }
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { createUseStyles, fontFamilies, radius, spacing, typography } from '../../theme';
 
-const TABLE_COLUMN_WIDTH = 132;
+const TABLE_COLUMN_WIDTH = 112;
 
 export const useStyles = createUseStyles(() => ({
   blocks: { gap: spacing.sm },

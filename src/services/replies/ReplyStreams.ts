@@ -58,6 +58,7 @@ export class ReplyStreams extends Subscribable {
       await moveConversationToTop(this.cache, request);
       stream.completion = this.receiveReply(stream, events).finally(() => this.remove(stream));
     } catch (error) {
+      abortController.abort();
       this.remove(stream);
       throw error;
     }

@@ -1,0 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+
+/** Returns every AsyncStorage key and value as one string. */
+export async function dumpStorage(): Promise<string> {
+  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return rows.flat().join('\n');
+}
+
+export function waitForStoredText(text: string): Promise<void> {
+  return waitFor(async () => expect(await dumpStorage()).toContain(text));
+}
