@@ -1,21 +1,19 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useIsOnline } from './useIsOnline';
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { conversationsQuery } from '../services/conversations';
 import { refreshOfflineMessages } from '../services/offlineMessages';
-import { flattenPages } from '../services/pagination';
+import { flattenPages, type PagedData } from '../services/pagination';
+import type { Conversation } from '../types/api';
 
 /** Keeps the messages of recent conversations readable offline, opened on this phone or not. */
-export function useOfflineMessages(): void {
+export function useOfflineMessages(conversationPages: PagedData<Conversation> | undefined): void {
   const { cache } = useUserStore();
   const isOnline = useIsOnline();
-  const { data } = useInfiniteQuery({ ...conversationsQuery, refetchOnMount: false });
 
   useEffect(() => {
-    if (data && isOnline) {
-      void refreshOfflineMessages(cache, flattenPages(data));
+    if (conversationPages && isOnline) {
+      void refreshOfflineMessages(cache, flattenPages(conversationPages));
     }
-  }, [cache, data, isOnline]);
+  }, [cache, conversationPages, isOnline]);
 }

@@ -6,6 +6,8 @@ import { useOfflineApps } from '../../hooks/useOfflineApps';
 import { useOfflineMessages } from '../../hooks/useOfflineMessages';
 import { useScheduleSync } from '../../hooks/useScheduleSync';
 import { conversationsQuery } from '../../services/conversations';
+import type { PagedData } from '../../services/pagination';
+import type { Conversation } from '../../types/api';
 
 /** Keeps alerts and offline copies current while a user is signed in. Renders nothing. */
 export function BackgroundSync(): ReactElement | null {
@@ -15,13 +17,13 @@ export function BackgroundSync(): ReactElement | null {
 
 // The tasks read many cache rows, so a cold start shows the conversation list before they begin.
 function DeferredSyncTasks(): ReactElement | null {
-  const { isFetched } = useInfiniteQuery(conversationsQuery);
-  return isFetched ? <SyncTasks /> : null;
+  const { data, isFetched } = useInfiniteQuery(conversationsQuery);
+  return isFetched ? <SyncTasks conversationPages={data} /> : null;
 }
 
-function SyncTasks(): null {
+function SyncTasks({ conversationPages }: { conversationPages?: PagedData<Conversation> }): null {
   useScheduleSync();
   useOfflineApps();
-  useOfflineMessages();
+  useOfflineMessages(conversationPages);
   return null;
 }

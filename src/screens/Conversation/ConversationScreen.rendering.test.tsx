@@ -15,6 +15,7 @@ jest.mock('../../components/chat/MarkdownText', () => ({
   MarkdownText: jest.fn(jest.requireActual('../../components/chat/MarkdownText').MarkdownText),
 }));
 
+const VIEWPORT = { width: 390, height: 844 };
 const MESSAGE_COUNT = 500;
 const PAGE_SIZE = 50;
 const CHUNKS = Array.from({ length: 1_000 }, (_, index) => `w${index} `);
@@ -38,14 +39,19 @@ async function openLongConversation() {
 }
 
 // Jest has no native scroll view that would report the list's own scrolling.
-function scrollToEnd() {
-  const height = (MESSAGE_COUNT + 2) * 60;
-  fireEvent.scroll(screen.getByTestId('message-list'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y: height - 844 },
-      contentSize: { width: 390, height },
-      layoutMeasurement: { width: 390, height: 844 },
-    },
+async function scrollToReply() {
+  let offset = 0;
+
+  await waitFor(() => {
+    offset += VIEWPORT.height;
+    fireEvent.scroll(screen.getByTestId('message-list'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: offset },
+        contentSize: VIEWPORT,
+        layoutMeasurement: VIEWPORT,
+      },
+    });
+    expect(screen.getByLabelText('Sayso is writing')).toBeOnTheScreen();
   });
 }
 
@@ -58,9 +64,8 @@ describe('1,000 chunks at 250 a second into a conversation of 500 messages', () 
     jest.useFakeTimers();
     const reply = (await openLongConversation()).queueManualReply();
     await sendMessage('Continue');
+    await scrollToReply();
     await act(() => jest.advanceTimersByTimeAsync(1_000));
-    scrollToEnd();
-    await screen.findByLabelText('Sayso is writing');
     Bubble.mockClear();
     MarkdownText.mockClear();
 
