@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ConversationList } from './components/chat/ConversationList';
 import { createFakeApi } from '../dev/api';
+import { ConversationList } from './components/chat/ConversationList';
 import { DEFAULT_REPLY_TEXT } from '../dev/api/replyQueue';
 import { emitAppState } from '../dev/testing/appState';
 import {

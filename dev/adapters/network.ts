@@ -23,13 +23,13 @@ export function createFakeNetwork(server = unreachableServer): NetworkAdapter {
 
 async function sendAxiosRequest(
   server: InProcessServer,
-  config: InternalAxiosRequestConfig<string>,
+  config: InternalAxiosRequestConfig,
 ): Promise<AxiosResponse> {
   const fetchResponse = await server
     .handleRequest(config.url ?? '', {
       method: config.method?.toUpperCase(),
       headers: config.headers.toJSON(true),
-      body: config.data,
+      body: config.data as string | undefined,
     })
     .catch((error: unknown) => {
       throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);

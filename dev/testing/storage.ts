@@ -7,6 +7,6 @@ export async function dumpStorage(): Promise<string> {
   return rows.flat().join('\n');
 }
 
-export function waitForStoredText(text: string): Promise<void> {
-  return waitFor(async () => expect(await dumpStorage()).toContain(text));
+export async function waitForStoredText(text: string): Promise<void> {
+  await waitFor(async () => expect(await dumpStorage()).toContain(text));
 }

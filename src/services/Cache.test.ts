@@ -12,7 +12,7 @@ describe('Cache', () => {
   afterEach(() => jest.useRealTimers());
 
   it('restores fetched data after a restart, however old it is', async () => {
-    await openCache().queryClient.fetchQuery({ queryKey: ['notes'], queryFn: () => ['First'] });
+    await openCache().queryClient.query({ queryKey: ['notes'], queryFn: () => ['First'] });
 
     await jest.advanceTimersByTimeAsync(YEAR_MS);
 
@@ -33,7 +33,7 @@ describe('Cache', () => {
     const queryFn = jest
       .fn(() => new Promise(() => undefined))
       .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 100, ['Old'])));
-    void cache.queryClient.prefetchQuery({ queryKey: ['notes'], queryFn });
+    void cache.queryClient.query({ queryKey: ['notes'], queryFn });
 
     await cache.updateQuery(['notes'], () => ['New']);
     await jest.advanceTimersByTimeAsync(100);

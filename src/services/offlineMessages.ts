@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { noop, type QueryClient } from '@tanstack/react-query';
 
 import type { Cache } from './Cache';
 import { createMessagesQuery } from './messages';
@@ -25,7 +25,8 @@ async function prefetchMessages(
 ): Promise<void> {
   const query = createMessagesQuery(id);
   // This restores the stored row, and sends a request only without one or after a live update.
-  await queryClient.prefetchInfiniteQuery({ ...query, staleTime: Infinity });
+  // A failure stays in the query's state, and the next refresh tries again.
+  await queryClient.infiniteQuery({ ...query, staleTime: Infinity }).catch(noop);
 
   // The preview reveals messages that arrived while the app was closed.
   const newestMessage = queryClient.getQueryData(query.queryKey)?.pages[0]?.results[0];

@@ -1,8 +1,8 @@
 import axios, { type AxiosError } from 'axios';
 
-import type { NetworkAdapter } from '../../adapters/network';
 import { type ApiError, createNetworkError, createResponseError } from './ApiError';
 import { client } from './generated/client.gen';
+import type { NetworkAdapter } from '../../adapters/network';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { OutboxEntry, OutboxOperation } from './types';
 import { Subscribable } from '../../utils/Subscribable';
 import type { ApiFailure } from '../api/ApiError';
 import type { UserStorage } from '../storage/UserStorage';
-import type { OutboxEntry, OutboxOperation } from './types';
 
 /** The stored queue of unsent writes, one row per entry. OutboxDispatcher sends them. */
 export class Outbox extends Subscribable {

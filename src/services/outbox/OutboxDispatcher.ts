@@ -1,7 +1,7 @@
-import { getBackoffDelayMs } from '../../utils/backoff';
-import { ApiError, isRefusal, serializeError } from '../api/ApiError';
 import type { Outbox } from './Outbox';
 import type { OutboxContext, OutboxEntry, OutboxOperation } from './types';
+import { getBackoffDelayMs } from '../../utils/backoff';
+import { ApiError, isRefusal, serializeError } from '../api/ApiError';
 
 interface DispatcherOptions {
   operations: OutboxOperation[];
