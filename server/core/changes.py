@@ -29,7 +29,6 @@ class Resource(StrEnum):
     HOME_LINK = "homeLink"
     DEVICES = "devices"
     PASSKEYS = "passkeys"
-    EXPORTS = "exports"
 
 
 @dataclass(frozen=True)
