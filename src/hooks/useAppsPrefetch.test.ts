@@ -3,11 +3,13 @@ import { act, waitFor } from '@testing-library/react-native';
 import { useAppsPrefetch } from './useAppsPrefetch';
 import { createFakeApi } from '../../dev/api';
 import { buildApp } from '../../dev/testing/appBuilders';
+import { getSandboxProps, openSavedApp } from '../../dev/testing/miniApps';
 import { renderHookWithProviders } from '../../dev/testing/render';
 import { useUserStore } from '../contexts/UserStoreProvider';
 
 let api;
 let app;
+let phone;
 let cache;
 
 function useCacheWithPrefetch() {
@@ -26,13 +28,18 @@ beforeEach(async () => {
   api = createFakeApi();
   app = buildApp();
   api.rows.apps.push(app);
-  cache = (await renderHookWithProviders(useCacheWithPrefetch, { api })).result.current;
+  phone = await renderHookWithProviders(useCacheWithPrefetch, { api });
+  cache = phone.result.current;
   await waitForDataRevision(1);
 });
 
-it('stores the HTML and data of an app that was never opened', async () => {
-  expect(await cache.getStoredQueryKeys('apps')).toContainEqual(['apps', app.id]);
-  expect(await cache.getStoredQueryKeys('appData')).toEqual([['appData', app.id]]);
+it('lets an app that was never opened run after an offline restart', async () => {
+  phone.unmount();
+  phone.adapters.connectivity.setIsOnline(false);
+
+  await openSavedApp({ api, adapters: phone.adapters });
+
+  expect(getSandboxProps().html).toContain('Light habits');
 });
 
 it('downloads changed data without the unchanged HTML', async () => {

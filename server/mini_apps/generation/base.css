@@ -51,7 +51,12 @@ body {
   padding: 16px 16px 32px;
   background: var(--background);
   color: var(--text);
-  font-family: Inter, system-ui, sans-serif;
+  font-family:
+    Inter,
+    -apple-system,
+    Roboto,
+    Arial,
+    sans-serif;
   line-height: 1.5;
   overflow-wrap: anywhere;
 }
@@ -101,9 +106,28 @@ textarea {
 }
 input:where([type='checkbox'], [type='radio']) {
   flex: none;
-  width: 26px;
-  min-height: 26px;
+  width: 28px;
+  height: 28px;
+  min-height: 0;
   margin: 0;
+  padding: 5px;
+  border: 2px solid var(--muted);
+  background: none;
+  appearance: none;
+}
+input:where([type='radio']) {
+  border-radius: 50%;
+}
+input:checked {
+  border-color: var(--accent);
+  background: var(--accent);
+}
+input:checked::before {
+  content: '';
+  display: block;
+  height: 100%;
+  background: #ffffff;
+  clip-path: polygon(0 55%, 12% 43%, 36% 67%, 88% 13%, 100% 25%, 36% 91%);
 }
 button {
   min-width: 48px;

@@ -6,7 +6,7 @@ import type { Build } from '../../types/api';
 import { truncateText } from '../../utils/truncateText';
 import { Card, type IconName, LIST_ROW_TEXT_INSET, ListRow, Separator } from '../shared';
 
-const MAX_TITLE_LENGTH = 48;
+const MAX_TITLE_LENGTH = 40;
 
 interface OpenBuildListProps {
   builds: Build[];
@@ -25,7 +25,9 @@ function getAppearance({ status }: Build): { icon: IconName; tone: Tone } {
 }
 
 function getTitle({ name, prompt }: Build): string {
-  return name || truncateText(prompt.replace(/\s+/g, ' '), MAX_TITLE_LENGTH);
+  const title = name || prompt.replace(/\s+/g, ' ');
+  const shortTitle = truncateText(title, MAX_TITLE_LENGTH);
+  return shortTitle === title ? title : `${shortTitle.trimEnd()}…`;
 }
 
 export function OpenBuildList({ builds, onOpen }: OpenBuildListProps): ReactElement {

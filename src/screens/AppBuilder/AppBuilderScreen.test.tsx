@@ -97,6 +97,14 @@ it('retries a failed build with its description', async () => {
   expect(api.rows.builds[0]).toMatchObject({ status: 'queued', prompt: 'A list of my plants' });
 });
 
+it('removes a discarded failure from My Apps', async () => {
+  await openBuild({ status: 'failed', errorCode: 'build_invalid_output' });
+
+  await pressButton('Discard this build');
+
+  expect(await screen.findByText('No apps yet')).toBeOnTheScreen();
+});
+
 it('explains a refusal', async () => {
   await openBuild({ status: 'failed', errorCode: 'build_refused', refusal: 'No betting apps.' });
 
@@ -116,9 +124,10 @@ it('runs the saved app with what was entered in the preview', async () => {
 it('keeps the preview running when Save is refused', async () => {
   const api = await openBuild({ status: 'done' });
   api.intercept('POST /apps', () => createErrorResponse(409, 'app_limit_reached'));
+  await screen.findByRole('button', { name: 'Save' });
+  const expectedHtml = getSandboxProps().html;
 
   await pressButton('Save');
-  const expectedHtml = getSandboxProps().html;
 
   expect(await screen.findByText(/up to 50 apps/)).toBeOnTheScreen();
   expect(getSandboxProps().html).toBe(expectedHtml);

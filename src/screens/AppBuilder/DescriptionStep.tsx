@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,8 +6,17 @@ import { View } from 'react-native';
 import { useStyles } from './AppBuilder.styles';
 import { useDescriptionForm } from './hooks/useDescriptionForm';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
-import { Banner, Button, Card, Chip, FormLayout, TextField } from '../../components/shared';
+import {
+  Banner,
+  Button,
+  Card,
+  Chip,
+  FormLayout,
+  IconButton,
+  TextField,
+} from '../../components/shared';
 import { MAX_APP_NAME_LENGTH, MAX_PROMPT_LENGTH } from '../../config/miniAppLimits';
+import { useCancelBuild } from '../../hooks/useBuilds';
 import type { Build } from '../../types/api';
 
 const IDEAS = ['budget', 'quiz', 'habits'] as const;
@@ -33,7 +43,12 @@ export function DescriptionStep({ previousBuild }: DescriptionStepProps): ReactE
   );
 
   return (
-    <FormLayout title={t('builder.title')} banner={<OfflineBanner />} footer={footer}>
+    <FormLayout
+      title={t('builder.title')}
+      banner={<OfflineBanner />}
+      footer={footer}
+      trailing={previousBuild?.status === 'failed' && <DiscardButton buildId={previousBuild.id} />}
+    >
       <TextField
         variant="card"
         multiline
@@ -73,4 +88,17 @@ export function DescriptionStep({ previousBuild }: DescriptionStepProps): ReactE
       />
     </FormLayout>
   );
+}
+
+function DiscardButton({ buildId }: { buildId: string }): ReactElement {
+  const { t } = useTranslation('apps');
+  const navigation = useNavigation();
+  const { mutate: cancelBuild } = useCancelBuild();
+
+  function discardBuild(): void {
+    cancelBuild(buildId);
+    navigation.goBack();
+  }
+
+  return <IconButton icon="trash-2" label={t('builder.discard')} onPress={discardBuild} />;
 }
