@@ -11,7 +11,6 @@ from smart_home.types import (
     Command,
     CommandName,
     CommandOutcome,
-    CommandResult,
     Device,
     Domain,
     LinkStatus,
@@ -101,6 +100,6 @@ class DeviceCommandSerializer(CommandSerializer):
     )
 
 
-class DeviceCommandResultSerializer(serializers.Serializer[CommandResult]):
+class DeviceCommandResultSerializer(serializers.Serializer[Any]):
     device = DeviceSerializer()
     outcome = serializers.ChoiceField(CommandOutcome.choices)
