@@ -29,7 +29,16 @@ def test_patch_cannot_change_the_address(api_client, user):
     assert api_client.get("/me").json()["email"] == user.email
 
 
-@pytest.mark.parametrize("body", [{"ttsRate": 0.4}, {"ttsRate": 2.1}, {"locale": "not a locale"}])
+@pytest.mark.parametrize(
+    "body",
+    [
+        {"ttsRate": 0.4},
+        {"ttsRate": 2.1},
+        {"ttsRate": "NaN"},
+        {"ttsRate": 10**400},
+        {"locale": "not a locale"},
+    ],
+)
 def test_patch_rejects_an_invalid_field(api_client, body):
     response = api_client.patch("/me", body)
 

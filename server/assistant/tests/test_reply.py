@@ -139,6 +139,7 @@ def test_refusal_becomes_an_explanation(send_message, fake_llm):
         ("content", "surrogate \ud800"),
         ("timeZone", "../etc/passwd"),
         ("composedAt", "9999-12-31T23:59:59Z"),
+        ("composedAt", "0001-01-01T00:00:00+14:00"),
         ("inputMode", "video"),
         ("replyId", "1"),
     ],

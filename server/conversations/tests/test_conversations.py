@@ -68,7 +68,7 @@ def test_list_continues_from_the_cursor(api_client, user):
     assert (get_titles(page["results"]), page["next"]) == (["Oldest"], None)
 
 
-@pytest.mark.parametrize("cursor", ["x", b64encode(b"p=not-a-date").decode()])
+@pytest.mark.parametrize("cursor", ["x", "é\0", b64encode(b"p=not-a-date").decode()])
 def test_list_returns_404_for_an_invalid_cursor(api_client, cursor):
     assert api_client.get("/conversations", {"cursor": cursor}).status_code == 404
 
