@@ -1,25 +1,28 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { expect, test as baseTest } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { buildSandboxDocument } from '../src/utils/sandbox/document';
 
 const TOKEN = 'token-of-this-mount';
 
-const test = baseTest.extend({
-  listener: async ({}, provide) => {
-    const requestedPaths = [];
-    const server = createServer((request, response) => {
-      requestedPaths.push(request.url);
-      response.writeHead(204).end();
-    });
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-
-    await provide({ origin: `http://127.0.0.1:${server.address().port}`, requestedPaths });
-    server.close().closeAllConnections();
-  },
+const requestedPaths = [];
+const listener = createServer((request, response) => {
+  requestedPaths.push(request.url);
+  response.writeHead(204).end();
 });
+
+test.beforeEach(async () => {
+  requestedPaths.length = 0;
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+});
+
+test.afterEach(() => listener.close().closeAllConnections());
+
+function getListenerUrl(path) {
+  return `http://127.0.0.1:${listener.address().port}${path}`;
+}
 
 /** Loads the document as a phone's WebView does: as the top page, beside the native bridge. */
 async function runInSandbox(page, body, storedValues = {}) {
@@ -53,23 +56,26 @@ const REQUEST_MARKUP = {
 };
 
 for (const [name, createMarkup] of Object.entries(REQUEST_MARKUP)) {
-  test(`no HTTP request leaves the sandbox by ${name}`, async ({ page, context, listener }) => {
-    const { frame } = await runInSandbox(page, createMarkup(`${listener.origin}/sandboxed`));
+  test(`no HTTP request leaves the sandbox by ${name}`, async ({ page, context }) => {
+    const { frame } = await runInSandbox(page, createMarkup(getListenerUrl('/sandboxed')));
     await frame.getByText('Go').click();
 
     // The same markup then runs unprotected. Its request proves that the markup makes one, and
     // that the earlier request had time to arrive.
     const controlPage = await context.newPage();
-    await controlPage.setContent(createMarkup(`${listener.origin}/control`));
+    await controlPage.setContent(createMarkup(getListenerUrl('/control')));
     await controlPage.getByText('Go').click();
 
-    await expect.poll(() => listener.requestedPaths).toContain('/control');
-    expect(listener.requestedPaths).not.toContain('/sandboxed');
+    await expect.poll(() => requestedPaths).toContain('/control');
+    expect(requestedPaths).not.toContain('/sandboxed');
   });
 }
 
-test('a blocked navigation is reported', async ({ page, listener }) => {
-  const { frame, messages } = await runInSandbox(page, REQUEST_MARKUP.navigation(listener.origin));
+test('a blocked navigation is reported', async ({ page }) => {
+  const { frame, messages } = await runInSandbox(
+    page,
+    REQUEST_MARKUP.navigation(getListenerUrl('/')),
+  );
 
   await frame.getByText('Go').click();
 
