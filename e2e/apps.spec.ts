@@ -20,6 +20,12 @@ async function reopenHabitTracker(page) {
   await page.getByRole('button', { name: /^Habit Tracker, last edited/ }).click();
 }
 
+async function restartAndOpenHabitTracker(page) {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'My Apps' }).click();
+  await page.getByRole('button', { name: /^Habit Tracker, last edited/ }).click();
+}
+
 test('acceptance check 1: First run', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Start a conversation' })).toBeVisible();
 
@@ -55,19 +61,21 @@ test('acceptance check 8: Improve and restore', async ({ page }) => {
   await expect(body.getByRole('checkbox', { name: 'Read' })).toBeChecked();
 });
 
-test('boxes ticked offline persist after an offline restart', async ({ page }) => {
+test('ticked boxes persist offline, across restarts', async ({ page }) => {
   await createHabitTracker(page);
+  await page.getByRole('button', { name: 'Back' }).click();
   // Playwright's offline mode would also block the preview's bundle, which a phone has on disk.
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await restartAndOpenHabitTracker(page);
   await addTickedHabit(page, 'Read');
-  await page.getByRole('button', { name: 'Back' }).click();
+  const checkbox = getMiniApp(page).getByRole('checkbox', { name: 'Read' });
 
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'My Apps' }).click();
-  await page.getByRole('button', { name: /^Habit Tracker, last edited/ }).click();
+  await reopenHabitTracker(page);
+  await expect(checkbox).toBeChecked();
 
-  await expect(getMiniApp(page).getByRole('checkbox', { name: 'Read' })).toBeChecked();
+  await restartAndOpenHabitTracker(page);
+  await expect(checkbox).toBeChecked();
 });
 
 test("a stale phone replaces another phone's data only by choice", async ({ page, email }) => {
