@@ -4,15 +4,7 @@ import type { AppStackParamList, TabParamList } from '../types/navigation';
 
 export const navigationRef = createNavigationContainerRef<AppStackParamList>();
 
-/** Shows a tab from outside a screen. On a cold start, it waits until the navigator is ready. */
+/** Shows a tab, closing every screen above the tabs. */
 export function openTab(screen: keyof TabParamList): void {
-  if (navigationRef.isReady()) {
-    navigationRef.navigate('Tabs', { screen }, { pop: true });
-    return;
-  }
-
-  const unsubscribe = navigationRef.addListener('ready', () => {
-    unsubscribe();
-    openTab(screen);
-  });
+  navigationRef.navigate('Tabs', { screen }, { pop: true });
 }
