@@ -21,6 +21,7 @@ interface ActionCommands {
   reportContactNotFound: () => void;
   isConfirming: boolean;
   error: Error | null;
+  submittedAt: number;
   /** The result that this phone has queued, which the server may not have received yet. */
   callResult: CallResult | undefined;
 }
@@ -83,6 +84,7 @@ export function useActionCommands(messageId: string): ActionCommands {
     reportContactNotFound: () => startCommand({ run: () => reportCallResult('contact_not_found') }),
     isConfirming: mutation.isPending && mutation.variables.isConfirmation === true,
     error: mutation.error,
+    submittedAt: mutation.submittedAt,
     callResult: mutation.data?.messageId === messageId ? mutation.data : undefined,
   };
 }

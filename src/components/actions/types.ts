@@ -76,4 +76,6 @@ export interface ActionController extends Pick<
   outcomeSentence: string | undefined;
   /** Set when Confirm or Cancel was not accepted, and the action is still proposed. */
   requestError: string | undefined;
+  /** When Confirm or Cancel was last sent, in epoch milliseconds. Tells repeated errors apart. */
+  submittedAt: number;
 }

@@ -51,6 +51,7 @@ export function useAction(message: ActionMessage = EMPTY_MESSAGE): ActionControl
     cancel: status === 'unavailable' ? commands.reportContactNotFound : commands.cancel,
     outcomeSentence: getOutcomeSentence(action, presentation),
     requestError: hasRequestError ? getErrorMessage(commands.error) : undefined,
+    submittedAt: commands.submittedAt,
   };
 }
 
