@@ -1765,7 +1765,7 @@ components:
             type: string
             minLength: 1
           description: The devices chosen from the candidates of a device command.
-          maxItems: 2000
+          maxItems: 1000
     Conversation:
       type: object
       properties:

@@ -2,14 +2,14 @@ from typing import Any
 
 from rest_framework import serializers
 
-MAX_ENTITY_ID_COUNT = 2000
+from smart_home.capabilities import MAX_COMMAND_DEVICE_COUNT
 
 
 class ConfirmActionSerializer(serializers.Serializer[Any]):
     entityIds = serializers.ListField(
         source="entity_ids",
         child=serializers.CharField(),
-        max_length=MAX_ENTITY_ID_COUNT,
+        max_length=MAX_COMMAND_DEVICE_COUNT,
         default=list,
         help_text="The devices chosen from the candidates of a device command.",
     )
