@@ -13,7 +13,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    modulePathIgnorePatterns: ['<rootDir>/server/.venv'],
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
-import { dependencies } from './package.json';
+import { dependencies } from '../package.json';
 
 const { android, ios } = JSON.parse(
   execSync('npx expo config --type introspect --json', { encoding: 'utf8' }),
