@@ -34,6 +34,7 @@ const FREQUENCIES = {
 
 // For a rule without an end, expo-calendar writes a duration such as "PT86400S", which Android's
 // calendar provider cannot parse on an all-day event. A rule with a count keeps its end date.
+// https://github.com/expo/expo/issues/41873
 const ANDROID_ALL_DAY_OCCURRENCE_COUNT = 730;
 
 function buildEventDetails(event: DeviceEvent): EventDetails {

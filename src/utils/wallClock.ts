@@ -8,19 +8,20 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 export type WallClock = number;
 
 // tzOffset formats a date with Intl, which is too slow to repeat for every occurrence in an agenda.
-const dayStartOffsetCache = new Map<string, number>();
+const dayStartOffsetsByZone = new Map<string, Map<number, number>>();
 
 function readOffsetMs(instant: number, timeZone: string): number {
   return Math.round(tzOffset(timeZone, new Date(instant)) * millisecondsInMinute);
 }
 
 function getDayStartOffsetMs(utcDayIndex: number, timeZone: string): number {
-  const cacheKey = `${timeZone}:${utcDayIndex}`;
-  let offsetMs = dayStartOffsetCache.get(cacheKey);
+  const offsets = dayStartOffsetsByZone.get(timeZone) ?? new Map<number, number>();
+  let offsetMs = offsets.get(utcDayIndex);
 
   if (offsetMs === undefined) {
     offsetMs = readOffsetMs(utcDayIndex * millisecondsInDay, timeZone);
-    dayStartOffsetCache.set(cacheKey, offsetMs);
+    offsets.set(utcDayIndex, offsetMs);
+    dayStartOffsetsByZone.set(timeZone, offsets);
   }
   return offsetMs;
 }

@@ -45,7 +45,15 @@ export function AgendaList({ items, onNoAlertPress }: AgendaListProps): ReactEle
   function renderRow({ item: row }: ListRenderItemInfo<AgendaListRow>): ReactElement {
     switch (row.type) {
       case 'entry':
-        return <AgendaRow {...{ row, settings, now, actions, onNoAlertPress }} />;
+        return (
+          <AgendaRow
+            row={row}
+            settings={settings}
+            now={now}
+            actions={actions}
+            onNoAlertPress={onNoAlertPress}
+          />
+        );
       case 'dayHeading':
         return <SectionHeading title={formatDay(new Date(row.start), settings, now)} />;
       case 'sectionHeading':

@@ -4,7 +4,7 @@ import { isOccurrenceDone } from './completion';
 import { getFirstStart, getSeries, iterateOccurrences } from './occurrences';
 import { findLatestStart } from './recurrence';
 import type { Occurrence, ScheduleItem } from '../../types/schedule';
-import { getDayStart, toInstant, toWallClock } from '../wallClock';
+import { getDayStart, toInstant, toWallClock, type WallClock } from '../wallClock';
 
 const AGENDA_DAY_COUNT = 30;
 
@@ -35,6 +35,12 @@ interface AgendaOptions {
   timeZone: string;
 }
 
+interface AgendaRange extends AgendaOptions {
+  today: WallClock;
+  start: number;
+  end: number;
+}
+
 function createEntry(item: ScheduleItem, start: number): AgendaEntry {
   return { item, start, end: start, dayNumber: 1, dayCount: 1, isTickDisabled: false };
 }
@@ -44,8 +50,7 @@ function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
   return first.start - second.start || (first.item.id < second.item.id ? -1 : 1);
 }
 
-function getDayIndex(instant: number, { now, timeZone }: AgendaOptions): number {
-  const today = getDayStart(toWallClock(now, timeZone));
+function getDayIndex(instant: number, { today, timeZone }: AgendaRange): number {
   return (getDayStart(toWallClock(instant, timeZone)) - today) / millisecondsInDay;
 }
 
@@ -63,11 +68,11 @@ function addToDays(
   days: AgendaDay[],
   occurrence: Occurrence,
   isTickDisabled: boolean,
-  options: AgendaOptions,
+  range: AgendaRange,
 ): void {
   const { item, start, end } = occurrence;
-  const firstIndex = getDayIndex(start, options);
-  const lastIndex = end > start ? getDayIndex(end - 1, options) : firstIndex;
+  const firstIndex = getDayIndex(start, range);
+  const lastIndex = end > start ? getDayIndex(end - 1, range) : firstIndex;
   const dayCount = lastIndex - firstIndex + 1;
 
   for (let index = Math.max(firstIndex, 0); index <= lastIndex && index < days.length; index += 1) {
@@ -76,11 +81,8 @@ function addToDays(
   }
 }
 
-function addItem(agenda: Agenda, item: ScheduleItem, options: AgendaOptions): void {
-  const { now, timeZone } = options;
-  const today = getDayStart(toWallClock(now, timeZone));
-  const rangeEnd = toInstant(today + AGENDA_DAY_COUNT * millisecondsInDay, timeZone);
-
+function addItem(agenda: Agenda, item: ScheduleItem, range: AgendaRange): void {
+  const { now, timeZone } = range;
   const overdueStart = findOverdueStart(item, now);
   if (overdueStart !== undefined) {
     agenda.overdue.push(createEntry(item, overdueStart));
@@ -88,16 +90,16 @@ function addItem(agenda: Agenda, item: ScheduleItem, options: AgendaOptions): vo
 
   let isListed = overdueStart !== undefined;
   let hasUpcomingOccurrence = false;
-  for (const occurrence of iterateOccurrences(item, toInstant(today, timeZone), timeZone)) {
+  for (const occurrence of iterateOccurrences(item, range.start, timeZone)) {
     const { start } = occurrence;
-    if (start >= rangeEnd) {
+    if (start >= range.end) {
       if (!isListed) {
         agenda.later.push(createEntry(item, start));
       }
       return;
     }
     if (start !== overdueStart) {
-      addToDays(agenda.days, occurrence, hasUpcomingOccurrence, options);
+      addToDays(agenda.days, occurrence, hasUpcomingOccurrence, range);
     }
     isListed = true;
     hasUpcomingOccurrence ||= start > now && !isOccurrenceDone(item, start);
@@ -108,16 +110,20 @@ function addItem(agenda: Agenda, item: ScheduleItem, options: AgendaOptions): vo
   }
 }
 
-export function buildAgenda(items: ScheduleItem[], options: AgendaOptions): Agenda {
-  const today = getDayStart(toWallClock(options.now, options.timeZone));
+export function buildAgenda(items: ScheduleItem[], { now, timeZone }: AgendaOptions): Agenda {
+  const today = getDayStart(toWallClock(now, timeZone));
+  const getMidnight = (dayIndex: number): number =>
+    toInstant(today + dayIndex * millisecondsInDay, timeZone);
+  const range = { now, timeZone, today, start: getMidnight(0), end: getMidnight(AGENDA_DAY_COUNT) };
+
   const days = Array.from({ length: AGENDA_DAY_COUNT }, (_, index) => ({
-    start: toInstant(today + index * millisecondsInDay, options.timeZone),
+    start: getMidnight(index),
     entries: [],
   }));
   const agenda: Agenda = { overdue: [], days, later: [], past: [] };
 
   for (const item of items) {
-    addItem(agenda, item, options);
+    addItem(agenda, item, range);
   }
 
   for (const entries of [agenda.overdue, agenda.later, ...agenda.days.map((day) => day.entries)]) {
