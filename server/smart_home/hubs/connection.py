@@ -2,11 +2,9 @@
 
 import asyncio
 import json
-import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from functools import cache
 from http import HTTPStatus
 
 import httpx
@@ -26,6 +24,9 @@ from smart_home.hubs.guard import ResolvedHubAddress, resolve_hub_address
 HUB_TIMEOUT_SECONDS = 8.0
 MAX_RESPONSE_BYTES = 32 * 1024 * 1024
 MAX_CONCURRENT_REQUEST_COUNT = 10
+
+# Shared, because loading the CA bundle takes tens of milliseconds.
+SSL_CONTEXT = httpx.create_ssl_context()
 
 _GATEWAY_ERROR_STATUSES = frozenset(
     {HTTPStatus.BAD_GATEWAY, HTTPStatus.SERVICE_UNAVAILABLE, HTTPStatus.GATEWAY_TIMEOUT}
@@ -82,7 +83,7 @@ class HubConnection:
         return _ConnectWithoutRedirects(
             f"{'wss' if is_secure else 'ws'}://{self.url.netloc.decode()}{path}",
             host=self._ip_address,
-            ssl=get_ssl_context() if is_secure else None,
+            ssl=SSL_CONTEXT if is_secure else None,
             proxy=None,
             max_size=MAX_RESPONSE_BYTES,
             # Closing runs after the timeout has fired, so it must not wait for the hub.
@@ -97,7 +98,7 @@ async def open_hub_connection(*, base_url: str, token: str) -> AsyncIterator[Hub
         async with asyncio.timeout(HUB_TIMEOUT_SECONDS):
             address = await resolve_hub_address(parse_hub_address(base_url))
             async with httpx.AsyncClient(
-                verify=get_ssl_context(),
+                verify=SSL_CONTEXT,
                 trust_env=False,
                 follow_redirects=False,
                 timeout=HUB_TIMEOUT_SECONDS,
@@ -109,12 +110,6 @@ async def open_hub_connection(*, base_url: str, token: str) -> AsyncIterator[Hub
         if "CERTIFICATE_VERIFY_FAILED" in str(error):
             raise HubCertificateError("the hub's TLS certificate failed verification") from error
         raise HubUnreachableError(f"the connection failed with {type(error).__name__}") from error
-
-
-@cache
-def get_ssl_context() -> ssl.SSLContext:
-    """Return one shared context, since loading the CA bundle takes tens of milliseconds."""
-    return httpx.create_ssl_context()
 
 
 def parse_json(content: str | bytes | bytearray) -> object:

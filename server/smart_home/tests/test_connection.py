@@ -52,7 +52,7 @@ def tls_hub(loopback_allowed, tmp_path, monkeypatch):
     server_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
     server_context.load_cert_chain(certificate_path)
     client_context = ssl.create_default_context(cafile=certificate_path)
-    monkeypatch.setattr(connection, "get_ssl_context", lambda: client_context)
+    monkeypatch.setattr(connection, "SSL_CONTEXT", client_context)
 
     with serve_fake_hub(ip_address=TLS_HUB_IP_ADDRESS, ssl_context=server_context) as hub:
         yield hub

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useStyles } from './DeviceTile.styles';
 import { playHaptic } from '../../services/haptics';
-import { IconButton } from '../shared';
+import { Button } from '../shared';
 
 const BUTTONS = [
   { command: 'open', icon: 'chevron-up' },
@@ -24,11 +24,14 @@ export function CoverButtons({ name, disabled, onCommand }: CoverButtonsProps): 
   return (
     <View style={styles.coverButtons}>
       {BUTTONS.map(({ command, icon }) => (
-        <IconButton
+        <Button
           key={command}
           icon={icon}
-          label={t(`device.${command}`, { name })}
-          variant="tinted"
+          label={t(`command.${command}.title`)}
+          accessibilityLabel={t(`device.${command}`, { name })}
+          variant="secondary"
+          size="small"
+          style={styles.coverButton}
           disabled={disabled}
           onPress={() => {
             playHaptic('toggle');

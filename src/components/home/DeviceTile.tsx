@@ -63,10 +63,10 @@ export function DeviceTile({ device, disabled }: DeviceTileProps): ReactElement 
             onValueChange={(isOn) => requestCommand(isOn ? 'turn_on' : 'turn_off')}
           />
         )}
-        {isAvailable && device.domain === 'cover' && (
-          <CoverButtons name={name} disabled={disabled} onCommand={requestCommand} />
-        )}
       </View>
+      {isAvailable && device.domain === 'cover' && (
+        <CoverButtons name={name} disabled={disabled} onCommand={requestCommand} />
+      )}
       {isAvailable && device.isDimmable && (
         <BrightnessSlider
           device={device}

@@ -18,7 +18,7 @@ interface DeviceOverviewProps {
 }
 
 export function DeviceOverview({ linkStatus, onEnterToken }: DeviceOverviewProps): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const styles = useStyles();
   const { data, error, refetch } = useDevices();
   const { status, failureMessage, isRefreshing, refreshDevices } = useHubConnection(linkStatus);
@@ -38,7 +38,13 @@ export function DeviceOverview({ linkStatus, onEnterToken }: DeviceOverviewProps
         isRefreshing={isRefreshing}
         onRefresh={refreshDevices}
       />
-      {status === 'unreachable' && <Banner tone="warning" message={failureMessage} />}
+      {status === 'unreachable' && (
+        <Banner
+          tone="warning"
+          message={failureMessage}
+          action={refreshDevices && { label: t('common:retry'), onPress: refreshDevices }}
+        />
+      )}
       {status === 'unauthorized' && (
         <Banner
           icon="key"
