@@ -1,6 +1,6 @@
 import type { ConnectivityAdapter } from '../../src/adapters/connectivity';
 
-export interface FakeConnectivity extends ConnectivityAdapter {
+interface FakeConnectivity extends ConnectivityAdapter {
   getIsOnline(): boolean;
   setIsOnline(isOnline: boolean): void;
 }

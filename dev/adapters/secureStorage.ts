@@ -1,6 +1,6 @@
 import type { SecureStorageAdapter } from '../../src/adapters/secureStorage';
 
-export interface FakeSecureStorage extends SecureStorageAdapter {
+interface FakeSecureStorage extends SecureStorageAdapter {
   items: Map<string, string>;
 }
 

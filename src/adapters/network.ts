@@ -1,14 +1,14 @@
 import { type AxiosAdapter, getAdapter } from 'axios';
 import { fetch } from 'expo/fetch';
 
-export interface StreamRequest {
+interface StreamRequest {
   method: 'POST';
   headers: Record<string, string>;
   body: string;
   signal: AbortSignal;
 }
 
-export type StreamResponse = Pick<Response, 'ok' | 'status' | 'body' | 'json'>;
+type StreamResponse = Pick<Response, 'ok' | 'status' | 'body' | 'json'>;
 
 export interface SocketHandlers {
   onOpen: () => void;

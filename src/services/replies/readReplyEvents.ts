@@ -8,7 +8,7 @@ import {
   handleErrorResponse,
 } from '../api/connection';
 
-// Android's fetch has no timeout. The server sends a comment line after every 10 s of silence.
+// Android's fetch has no timeout. While it waits for the LLM, the server sends comment lines.
 export const STREAM_IDLE_TIMEOUT_MS = 30_000;
 
 /**
