@@ -1,3 +1,5 @@
+import './browserFixes.css';
+
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
@@ -37,9 +39,6 @@ Object.assign(window, { fakeAdapters });
 
 // @gorhom/bottom-sheet calls this when an input blurs, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-
-// A multiline TextInput grows with its text on a phone; a textarea needs this rule to do so.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
 
 function Preview(): ReactElement {
   return (
