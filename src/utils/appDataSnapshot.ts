@@ -6,7 +6,7 @@ import type { AppDataWrite } from '../types/appData';
  * The data that one run of a mini app started from. The run's writes carry these revisions and not
  * the cache's, because a refetch updates the cache without the running app seeing it.
  */
-export interface AppDataSnapshot {
+interface AppDataSnapshot {
   values: StoredValues;
   revisionsByKey: ReadonlyMap<string, number>;
   latestRevision: number;
