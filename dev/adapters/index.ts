@@ -1,33 +1,33 @@
 import { createFakeConnectivity } from './connectivity';
-import { createFakeContacts } from './contacts';
+import { createFakeContacts, type FakeContacts } from './contacts';
 import { FakeDateTimeField } from './dateTimeField';
-import { createFakeDeviceCalendar } from './deviceCalendar';
-import { createFakeDialer } from './dialer';
-import { createFakeFileSharing } from './fileSharing';
+import { createFakeDeviceCalendar, type FakeDeviceCalendar } from './deviceCalendar';
+import { createFakeDialer, type FakeDialer } from './dialer';
+import { createFakeFileSharing, type FakeFileSharing } from './fileSharing';
 import { createFakeNetwork } from './network';
-import { createFakeNotifications } from './notifications';
-import { createFakePasskeys } from './passkeys';
-import { createFakePushGateway } from './pushGateway';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
+import { createFakePasskeys, type FakePasskeys } from './passkeys';
+import { createFakePushGateway, type FakePushGateway } from './pushGateway';
 import { FakeSandboxView } from './sandboxView';
 import { createFakeSecureStorage } from './secureStorage';
-import { createFakeSpeechRecognition } from './speechRecognition';
-import { createFakeSpeechSynthesis } from './speechSynthesis';
-import { createFakeSystemSettings } from './systemSettings';
+import { createFakeSpeechRecognition, type FakeSpeechRecognition } from './speechRecognition';
+import { createFakeSpeechSynthesis, type FakeSpeechSynthesis } from './speechSynthesis';
+import { createFakeSystemSettings, type FakeSystemSettings } from './systemSettings';
 import type { Adapters } from '../../src/adapters';
 
 export interface FakeAdapters extends Adapters {
   connectivity: ReturnType<typeof createFakeConnectivity>;
-  contacts: ReturnType<typeof createFakeContacts>;
-  deviceCalendar: ReturnType<typeof createFakeDeviceCalendar>;
-  dialer: ReturnType<typeof createFakeDialer>;
-  fileSharing: ReturnType<typeof createFakeFileSharing>;
-  notifications: ReturnType<typeof createFakeNotifications>;
-  passkeys: ReturnType<typeof createFakePasskeys>;
-  pushGateway: ReturnType<typeof createFakePushGateway>;
+  contacts: FakeContacts;
+  deviceCalendar: FakeDeviceCalendar;
+  dialer: FakeDialer;
+  fileSharing: FakeFileSharing;
+  notifications: FakeNotifications;
+  passkeys: FakePasskeys;
+  pushGateway: FakePushGateway;
   secureStorage: ReturnType<typeof createFakeSecureStorage>;
-  speechRecognition: ReturnType<typeof createFakeSpeechRecognition>;
-  speechSynthesis: ReturnType<typeof createFakeSpeechSynthesis>;
-  systemSettings: ReturnType<typeof createFakeSystemSettings>;
+  speechRecognition: FakeSpeechRecognition;
+  speechSynthesis: FakeSpeechSynthesis;
+  systemSettings: FakeSystemSettings;
 }
 
 export function createFakeAdapters(): FakeAdapters {

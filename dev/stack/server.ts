@@ -14,7 +14,7 @@ export function runPython(pythonArguments: string[], options: SpawnSyncOptions =
   return status ?? 1;
 }
 
-export function exitOnFailure(exitCode: number): void {
+function exitOnFailure(exitCode: number): void {
   if (exitCode !== 0) {
     process.exit(exitCode);
   }

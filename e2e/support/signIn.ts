@@ -3,7 +3,7 @@ import axios from 'axios';
 
 import { API_URL, INBOX_URL } from './urls';
 
-export async function readSignInCode(email: string) {
+async function readSignInCode(email: string) {
   const response = await axios.get(`${INBOX_URL}/codes/${email}`, { responseType: 'text' });
   return response.data;
 }

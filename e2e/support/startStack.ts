@@ -6,20 +6,14 @@ import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
-import { PORTS } from './urls';
+import { getTestDatabaseUrl, PORTS } from './urls';
 import { startStandInServers } from '../../dev/servers';
-import { getDatabaseUrl, getStandInVariables } from '../../dev/stack/environment';
+import { getStandInVariables } from '../../dev/stack/environment';
 import { runUntilFirstExit } from '../../dev/stack/processes';
 import { checkServerPackages, getServerCommands, prepareDatabase } from '../../dev/stack/server';
 
 const DATA_DIRECTORY = resolve('server/var/e2e');
 const PREVIEW_OUTPUT_DIRECTORY = 'dev/preview/dist';
-
-function getTestDatabaseUrl() {
-  const url = new URL(getDatabaseUrl());
-  url.pathname += '_e2e';
-  return url.href;
-}
 
 function servePreview() {
   execSync('npx expo export --platform web --no-minify', { cwd: 'dev/preview', stdio: 'inherit' });

@@ -1,4 +1,4 @@
-import { loadEnvironmentFile } from '../../dev/stack/environment';
+import { getDatabaseUrl, loadEnvironmentFile } from '../../dev/stack/environment';
 import { getPorts } from '../../dev/stack/ports';
 
 loadEnvironmentFile();
@@ -12,3 +12,9 @@ export const API_URL = `http://localhost:${PORTS.api}`;
 export const HUB_URL = `http://127.0.0.1:${PORTS.hub}`;
 export const INBOX_URL = `http://127.0.0.1:${PORTS.inbox}`;
 export const LLM_URL = `http://127.0.0.1:${PORTS.llm}`;
+
+export function getTestDatabaseUrl() {
+  const url = new URL(getDatabaseUrl());
+  url.pathname += '_e2e';
+  return url.href;
+}
