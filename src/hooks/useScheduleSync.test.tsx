@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { useScheduleSync } from './useScheduleSync';
-import { emitAppState } from '../../dev/testing/appState';
 import { createErrorResponse } from '../../dev/api/responses';
+import { emitAppState } from '../../dev/testing/appState';
 import { renderHookWithProviders } from '../../dev/testing/render';
 import { renderApp } from '../../dev/testing/renderApp';
 import { createScheduleEnvironment } from '../../dev/testing/schedule';
