@@ -159,7 +159,7 @@ describe('tiles', () => {
     await renderDevices([GARAGE_DOOR]);
 
     await pressButton('Open Garage door');
-    await pressButton('Open');
+    await userEvent.press(await screen.findByLabelText('Open'));
 
     expect(await screen.findByText('Opening')).toBeOnTheScreen();
   });
