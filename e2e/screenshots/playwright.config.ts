@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: 'readme.ts',
+  use: { ...baseConfig.use, deviceScaleFactor: 2, reducedMotion: 'reduce' },
+  webServer: { ...baseConfig.webServer, cwd: '../..' },
+});
