@@ -20,7 +20,7 @@ const SCHEDULE_REQUESTS = [
 async function captureScreen(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  return page.screenshot({ style: ':has(> [aria-label="Preview microphone"]) { display: none }' });
+  return page.screenshot({ style: '[aria-label="Preview microphone"] { opacity: 0 }' });
 }
 
 async function saveImageRow(browser: Browser, images: Buffer[]) {
