@@ -4,8 +4,8 @@ import { useEffect, useRef } from 'react';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useSession } from '../contexts/SessionProvider';
 import { useUserStore } from '../contexts/UserStoreProvider';
+import { shareDataExport } from '../services/account/dataExport';
 import { deleteAccount, deleteAllData, signOutOthers } from '../services/api/generated';
-import { shareDataExport } from '../services/dataExport';
 
 export type AccountMutation = UseMutationResult<unknown, Error, void>;
 

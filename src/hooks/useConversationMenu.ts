@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { type OptionMenuRequest, useOverlays } from '../contexts/OverlayContext';
 import { useUserStore } from '../contexts/UserStoreProvider';
 import { getErrorMessage } from '../i18n/errorMessage';
-import { changeConversationTitle, removeConversation } from '../services/conversationCommands';
-import { MAX_TITLE_LENGTH } from '../services/conversations';
-import type { ListedConversation } from '../services/outbox/pendingMessages';
+import { changeConversationTitle, removeConversation } from '../services/chat/conversationCommands';
+import { MAX_TITLE_LENGTH } from '../services/chat/conversations';
+import type { ListedConversation } from '../services/chat/pendingMessages';
 
 type MenuOption = OptionMenuRequest['options'][number];
 

@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 
 import { useOutboxEntries } from './useOutbox';
 import { type PagedQueryState, usePagedQuery } from './usePagedQuery';
-import { conversationsQuery, fetchConversation } from '../services/conversations';
-import { sendMessageOperation } from '../services/outbox/messageOperations';
+import { conversationsQuery, fetchConversation } from '../services/chat/conversations';
 import {
   applySendToConversations,
   type ListedConversation,
-} from '../services/outbox/pendingMessages';
+} from '../services/chat/pendingMessages';
+import { sendMessageOperation } from '../services/outbox/messageOperations';
 
 /** Returns the conversations, newest first, including those whose first message is unsent. */
 export function useConversations(): PagedQueryState & {

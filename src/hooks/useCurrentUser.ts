@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { currentUserQuery, updateCurrentUser } from '../services/currentUser';
+import { currentUserQuery, updateCurrentUser } from '../services/account/currentUser';
 import type { PatchedUserRequest, User } from '../types/api';
 
 export function useCurrentUser(): User {

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { requestReply, stopReply } from '../services/replies/replyCommands';
+import { requestReply, stopReply } from '../services/chat/replyCommands';
 import type { Message, ReplyRequest } from '../types/api';
 
 interface MessageCommands {

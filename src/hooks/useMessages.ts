@@ -4,13 +4,13 @@ import { useIsOnline } from './useIsOnline';
 import { useOutboxEntries } from './useOutbox';
 import { type PagedQueryState, usePagedQuery } from './usePagedQuery';
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { createMessagesQuery } from '../services/messages';
-import { sendMessageOperation, stopReplyOperation } from '../services/outbox/messageOperations';
+import { createMessagesQuery } from '../services/chat/messages';
 import {
   applySendToMessages,
   applyStopToMessages,
   type ChatMessage,
-} from '../services/outbox/pendingMessages';
+} from '../services/chat/pendingMessages';
+import { sendMessageOperation, stopReplyOperation } from '../services/outbox/messageOperations';
 import type { Message } from '../types/api';
 
 const POLL_INTERVAL_MS = 1_000;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useIsOnline } from './useIsOnline';
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { refreshOfflineMessages } from '../services/offlineMessages';
+import { refreshOfflineMessages } from '../services/chat/offlineMessages';
 import { flattenPages, type PagedData } from '../services/pagination';
 import type { Conversation } from '../types/api';
 

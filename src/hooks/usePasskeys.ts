@@ -10,8 +10,13 @@ import { useCurrentUser } from './useCurrentUser';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useOverlays } from '../contexts/OverlayContext';
 import { useUserStore } from '../contexts/UserStoreProvider';
+import {
+  addPasskey,
+  claimPasskeyOffer,
+  passkeysQuery,
+  removePasskey,
+} from '../services/account/passkeys';
 import { playHaptic } from '../services/haptics';
-import { addPasskey, claimPasskeyOffer, passkeysQuery, removePasskey } from '../services/passkeys';
 import type { Passkey } from '../types/api';
 
 // These queries read the phone's state once per launch, so they are neither stored nor refetched.

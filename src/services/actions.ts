@@ -1,6 +1,6 @@
 import { cancelAction, confirmAction } from './api/generated';
 import type { Cache } from './Cache';
-import { storeMessage } from './messages';
+import { storeMessage } from './chat/messages';
 import type { Message } from '../types/api';
 
 export async function submitConfirmation(

@@ -1,5 +1,5 @@
-import { deriveConversation, omitConversation } from '../../../src/services/conversations';
-import { createUserMessage } from '../../../src/services/messages';
+import { deriveConversation, omitConversation } from '../../../src/services/chat/conversations';
+import { createUserMessage } from '../../../src/services/chat/messages';
 import type { Message, ReplyRequest, StopMessageRequest } from '../../../src/types/api';
 import { buildMessage } from '../../testing/builders';
 import { createEventStream, type EventStream } from '../eventStream';

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PasskeyOfferSheet } from './PasskeyOfferSheet';
 import { createFakeAdapters } from '../../../dev/adapters';
 import { renderWithProviders } from '../../../dev/testing/render';
-import { claimPasskeyOffer } from '../../services/passkeys';
+import { claimPasskeyOffer } from '../../services/account/passkeys';
 
 const OFFER_TITLE = 'Sign in faster next time';
 

@@ -10,7 +10,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { PagedQueryState } from '../../hooks/usePagedQuery';
 import { useRegionalSettings } from '../../hooks/useRegionalSettings';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
-import type { ListedConversation } from '../../services/outbox/pendingMessages';
+import type { ListedConversation } from '../../services/chat/pendingMessages';
 import { formatRelativeTime } from '../../utils/dateFormat';
 import { Separator } from '../shared';
 

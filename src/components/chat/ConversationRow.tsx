@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AVATAR_SIZE, useStyles } from './ConversationRow.styles';
-import type { ListedConversation } from '../../services/outbox/pendingMessages';
+import type { ListedConversation } from '../../services/chat/pendingMessages';
 import { stripMarkdown } from '../../utils/markdown';
 import { truncateText } from '../../utils/truncateText';
 import { BrandMark, SpringPressable, Text } from '../shared';

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import { useStyles } from './MessageComposer.styles';
 import { useDraft } from '../../hooks/useDraft';
-import { MAX_MESSAGE_LENGTH } from '../../services/messages';
+import { MAX_MESSAGE_LENGTH } from '../../services/chat/messages';
 import { useTheme } from '../../theme';
 import { FieldError, IconButton } from '../shared';
 import { DictationButton } from '../voice/DictationButton';

@@ -5,7 +5,7 @@ import { MessageRow } from './MessageRow';
 import { PagingStatus } from './PagingStatus';
 import { useAutoScroll } from './useAutoScroll';
 import type { PagedQueryState } from '../../hooks/usePagedQuery';
-import type { ChatMessage } from '../../services/outbox/pendingMessages';
+import type { ChatMessage } from '../../services/chat/pendingMessages';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AssistantMessage, type AssistantMessageProps } from './AssistantMessage';
 import { Bubble } from './Bubble';
 import { useStyles } from './MessageRow.styles';
-import type { ChatMessage } from '../../services/outbox/pendingMessages';
+import type { ChatMessage } from '../../services/chat/pendingMessages';
 import { FailedEntryNotice } from '../offline/FailedEntryNotice';
 import { Icon, Text } from '../shared';
 

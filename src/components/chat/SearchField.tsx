@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useStyles } from './SearchField.styles';
-import { MAX_TITLE_LENGTH } from '../../services/conversations';
+import { MAX_TITLE_LENGTH } from '../../services/chat/conversations';
 import { useTheme } from '../../theme';
 import { Icon, IconButton } from '../shared';
 

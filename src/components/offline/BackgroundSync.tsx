@@ -5,7 +5,7 @@ import { useSession } from '../../contexts/SessionProvider';
 import { useOfflineApps } from '../../hooks/useOfflineApps';
 import { useOfflineMessages } from '../../hooks/useOfflineMessages';
 import { useScheduleSync } from '../../hooks/useScheduleSync';
-import { conversationsQuery } from '../../services/conversations';
+import { conversationsQuery } from '../../services/chat/conversations';
 import type { PagedData } from '../../services/pagination';
 import type { Conversation } from '../../types/api';
 

@@ -7,7 +7,7 @@ import { useAdapters } from '../../contexts/AdaptersProvider';
 import { useSession } from '../../contexts/SessionProvider';
 import { useIsPasskeySupported } from '../../hooks/usePasskeys';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { authenticateWithPasskey } from '../../services/passkeys';
+import { authenticateWithPasskey } from '../../services/account/passkeys';
 
 export function PasskeySignInButton(): ReactElement | null {
   const { t } = useTranslation('signIn');

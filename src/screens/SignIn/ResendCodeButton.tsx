@@ -7,7 +7,7 @@ import { useStyles } from './SignIn.styles';
 import { Button, Text } from '../../components/shared';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { sendSignInCode } from '../../services/signIn';
+import { sendSignInCode } from '../../services/account/signIn';
 
 const RESEND_DELAY_SECONDS = 30;
 const MS_PER_SECOND = 1_000;

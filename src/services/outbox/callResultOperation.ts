@@ -2,7 +2,7 @@ import type { OutboxOperation } from './types';
 import type { ActionResultRequest } from '../../types/api';
 import { hasErrorCode } from '../api/ApiError';
 import { reportActionResult } from '../api/generated';
-import { storeMessage } from '../messages';
+import { storeMessage } from '../chat/messages';
 
 export interface CallResult extends ActionResultRequest {
   messageId: string;

@@ -2,7 +2,7 @@ import type { OutboxOperation } from './types';
 import type { ReplyRequest } from '../../types/api';
 import { ignoreNotFound } from '../api/ApiError';
 import { stopMessage } from '../api/generated';
-import { storeMessage } from '../messages';
+import { storeMessage } from '../chat/messages';
 
 export interface StopRequest {
   conversationId: string;

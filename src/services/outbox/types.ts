@@ -1,7 +1,7 @@
 import type { ApiFailure } from '../api/ApiError';
 import type { Cache } from '../Cache';
 import type { Outbox } from './Outbox';
-import type { ReplyStreams } from '../replies/ReplyStreams';
+import type { ReplyStreams } from '../chat/ReplyStreams';
 
 export interface OutboxEntry<Payload = unknown> {
   id: string;

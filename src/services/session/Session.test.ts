@@ -7,7 +7,7 @@ import { buildUser } from '../../../dev/testing/builders';
 import { prepareEnvironment, TEST_API_URL } from '../../../dev/testing/environment';
 import { dumpStorage } from '../../../dev/testing/storage';
 import { listConversations } from '../api/generated';
-import { requestReply } from '../replies/replyCommands';
+import { requestReply } from '../chat/replyCommands';
 
 describe('Session', () => {
   let api;

@@ -3,8 +3,8 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMessageCommands } from '../../../hooks/useMessageCommands';
 import { useOutboxEntries } from '../../../hooks/useOutbox';
 import { getErrorMessage } from '../../../i18n/errorMessage';
+import type { ChatMessage } from '../../../services/chat/pendingMessages';
 import { stopReplyOperation } from '../../../services/outbox/messageOperations';
-import type { ChatMessage } from '../../../services/outbox/pendingMessages';
 
 interface ConversationControls {
   /** Resolves with false when the message could not be queued. */

@@ -7,7 +7,7 @@ import {
   fetchTitleMatches,
   filterConversations,
   readCachedMessages,
-} from '../../../services/conversationSearch';
+} from '../../../services/chat/conversationSearch';
 import type { Conversation } from '../../../types/api';
 
 const SERVER_SEARCH_DELAY_MS = 250;

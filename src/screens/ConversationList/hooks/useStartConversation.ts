@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { createMessagesQuery } from '../../../services/messages';
+import { createMessagesQuery } from '../../../services/chat/messages';
 import { createEmptyPagedData } from '../../../services/pagination';
 import type { Message } from '../../../types/api';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../../contexts/SessionProvider';
 import { getErrorMessage } from '../../../i18n/errorMessage';
+import { authenticateWithCode } from '../../../services/account/signIn';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { playHaptic } from '../../../services/haptics';
-import { authenticateWithCode } from '../../../services/signIn';
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from '../../../utils/signInInput';
 
 interface CodeSubmission {

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sendSignInCode } from '../../../services/account/signIn';
 import { hasErrorCode } from '../../../services/api/ApiError';
-import { sendSignInCode } from '../../../services/signIn';
 import { isValidEmail, normalizeEmail } from '../../../utils/signInInput';
 
 interface EmailSubmission {

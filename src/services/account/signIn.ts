@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 
-import { requestSignInCode, verifySignInCode } from './api/generated';
-import type { SignInResult } from '../types/api';
+import type { SignInResult } from '../../types/api';
+import { requestSignInCode, verifySignInCode } from '../api/generated';
 
 export async function sendSignInCode(email: string): Promise<void> {
   await requestSignInCode({ body: { email } });

@@ -1,8 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { getMe, updateMe } from './api/generated';
-import type { Cache } from './Cache';
-import type { PatchedUserRequest } from '../types/api';
+import type { PatchedUserRequest } from '../../types/api';
+import { getMe, updateMe } from '../api/generated';
+import type { Cache } from '../Cache';
 
 export const currentUserQuery = queryOptions({
   queryKey: ['me'],

@@ -2,7 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryOptions } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
-import { ignoreNotFound } from './api/ApiError';
+import type { PasskeysAdapter } from '../../adapters/passkeys';
+import { i18n } from '../../i18n';
+import type { SignInResult } from '../../types/api';
+import { ignoreNotFound } from '../api/ApiError';
 import {
   createPasskeyRegistrationOptions,
   createPasskeySignInOptions,
@@ -10,11 +13,8 @@ import {
   listPasskeys,
   registerPasskey,
   verifyPasskey,
-} from './api/generated';
-import type { Cache } from './Cache';
-import type { PasskeysAdapter } from '../adapters/passkeys';
-import { i18n } from '../i18n';
-import type { SignInResult } from '../types/api';
+} from '../api/generated';
+import type { Cache } from '../Cache';
 
 const MAX_NAME_LENGTH = 80;
 const OFFERED_USER_ID_KEY = 'passkeyOfferUserId';

@@ -1,8 +1,8 @@
-import type { StopRequest } from './messageOperations';
-import type { OutboxEntry } from './types';
+import { deriveConversation, omitConversation } from './conversations';
+import { createUserMessage } from './messages';
 import type { Conversation, Message, ReplyRequest } from '../../types/api';
-import { deriveConversation, omitConversation } from '../conversations';
-import { createUserMessage } from '../messages';
+import type { StopRequest } from '../outbox/messageOperations';
+import type { OutboxEntry } from '../outbox/types';
 
 interface UnsentState {
   /** The request that the server has yet to accept: waiting, or failed when it has an error. */

@@ -1,9 +1,9 @@
-import { searchConversations } from './api/generated';
-import type { Cache } from './Cache';
+import { searchConversations } from '../api/generated';
+import type { Cache } from '../Cache';
 import { createMessagesQuery } from './messages';
-import { flattenPages } from './pagination';
-import type { Conversation, Message } from '../types/api';
-import { stripMarkdown } from '../utils/markdown';
+import type { Conversation, Message } from '../../types/api';
+import { stripMarkdown } from '../../utils/markdown';
+import { flattenPages } from '../pagination';
 
 const EXCERPT_CONTEXT_LENGTH = 12;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createMessagesQuery } from './messages';
 import type { ReplyRequest } from '../../types/api';
-import { createMessagesQuery } from '../messages';
 import { sendMessageOperation, stopReplyOperation } from '../outbox/messageOperations';
 import { flattenPages } from '../pagination';
 import { readRegionalSettings } from '../regionalSettings';

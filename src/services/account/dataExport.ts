@@ -1,8 +1,8 @@
-import { ApiError } from './api/ApiError';
-import { getAuthorizationHeaders, type ApiConnection } from './api/connection';
-import { createExport, getExport } from './api/generated';
-import type { FileSharingAdapter } from '../adapters/fileSharing';
-import type { DataExport } from '../types/api';
+import type { FileSharingAdapter } from '../../adapters/fileSharing';
+import type { DataExport } from '../../types/api';
+import { ApiError } from '../api/ApiError';
+import { getAuthorizationHeaders, type ApiConnection } from '../api/connection';
+import { createExport, getExport } from '../api/generated';
 
 const POLL_INTERVAL_MS = 1_000;
 

@@ -1,8 +1,8 @@
-import { ignoreNotFound } from './api/ApiError';
-import { listMessages } from './api/generated';
-import type { Cache } from './Cache';
-import { createEmptyPagedData, createPagedQuery, mapPages, type PagedQuery } from './pagination';
-import type { Message, ReplyRequest } from '../types/api';
+import type { Message, ReplyRequest } from '../../types/api';
+import { ignoreNotFound } from '../api/ApiError';
+import { listMessages } from '../api/generated';
+import type { Cache } from '../Cache';
+import { createEmptyPagedData, createPagedQuery, mapPages, type PagedQuery } from '../pagination';
 
 export const MAX_MESSAGE_LENGTH = 8_000;
 

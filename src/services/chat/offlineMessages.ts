@@ -1,8 +1,8 @@
 import { noop, type QueryClient } from '@tanstack/react-query';
 
-import type { Cache } from './Cache';
+import type { Cache } from '../Cache';
 import { createMessagesQuery } from './messages';
-import type { Conversation } from '../types/api';
+import type { Conversation } from '../../types/api';
 
 const PREFETCHED_CONVERSATION_COUNT = 10;
 

@@ -4,8 +4,8 @@ import { Subscribable } from '../../utils/Subscribable';
 import { throttleCalls } from '../../utils/throttle';
 import type { ApiConnection } from '../api/connection';
 import type { Cache } from '../Cache';
-import { moveConversationToTop } from '../conversations';
-import { storeAcceptedRequest, storeMessage, updateStreamingReply } from '../messages';
+import { moveConversationToTop } from './conversations';
+import { storeAcceptedRequest, storeMessage, updateStreamingReply } from './messages';
 
 const TEXT_UPDATE_INTERVAL_MS = 50;
 

@@ -1,8 +1,8 @@
-import { getConversation, listConversations } from './api/generated';
-import type { Cache } from './Cache';
-import { createPagedQuery, flattenPages, mapPages } from './pagination';
-import type { Conversation, ReplyRequest } from '../types/api';
-import { truncateText } from '../utils/truncateText';
+import type { Conversation, ReplyRequest } from '../../types/api';
+import { truncateText } from '../../utils/truncateText';
+import { getConversation, listConversations } from '../api/generated';
+import type { Cache } from '../Cache';
+import { createPagedQuery, flattenPages, mapPages } from '../pagination';
 
 export const MAX_TITLE_LENGTH = 80;
 

@@ -1,12 +1,12 @@
-import { ignoreNotFound } from './api/ApiError';
-import { deleteConversation, renameConversation } from './api/generated';
-import type { Cache } from './Cache';
+import { ignoreNotFound } from '../api/ApiError';
+import { deleteConversation, renameConversation } from '../api/generated';
+import type { Cache } from '../Cache';
 import { conversationsQuery, omitConversation } from './conversations';
 import { createMessagesQuery } from './messages';
-import { getConversationOrderingKey } from './outbox/messageOperations';
-import { mapPages } from './pagination';
-import type { UserStore } from './session/userStore';
-import type { Conversation } from '../types/api';
+import type { Conversation } from '../../types/api';
+import { getConversationOrderingKey } from '../outbox/messageOperations';
+import { mapPages } from '../pagination';
+import type { UserStore } from '../session/userStore';
 
 export async function changeConversationTitle(
   { cache }: UserStore,
