@@ -8,3 +8,16 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* In a desktop window the app keeps a phone's width. The transform also confines its dialogs. */
+@media (min-width: 600px) {
+  html {
+    background: #5d3fd3;
+  }
+
+  body {
+    width: 390px;
+    margin: 0 auto !important;
+    transform: translateZ(0);
+  }
+}
