@@ -1,4 +1,4 @@
-"""Expansion of rows into occurrences. Titles stay encrypted until an occurrence is returned."""
+"""Expansion of rows into occurrences."""
 
 import heapq
 from collections.abc import Iterator
@@ -10,7 +10,6 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from core.encryption import decrypt_bytes
 from schedule.all_day import encode_date, get_local_midnight
 from schedule.recurrence import Recurrence, find_latest_start, iterate_starts
 from schedule.types import ItemKind, Occurrence
@@ -22,7 +21,7 @@ class Candidate:
 
     kind: ItemKind
     id: UUID
-    encrypted_title: str
+    title: str
     start: datetime
     time_zone: str
     recurrence: Recurrence | None
@@ -82,6 +81,10 @@ def _find_first_spans(
 
 def _find_overdue_span(candidate: Candidate, now: datetime) -> Span | None:
     """Return the latest occurrence at or before now, unless it is ticked."""
+    # A repeating alarm is never overdue.
+    if candidate.is_alarm and candidate.recurrence:
+        return None
+
     start = find_latest_start(
         first_start=candidate.get_local_start(), recurrence=candidate.recurrence, not_after=now
     )
@@ -95,7 +98,7 @@ def _build_occurrence(span: Span) -> Occurrence:
     return Occurrence(
         kind=candidate.kind,
         item_id=candidate.id,
-        title=decrypt_bytes(candidate.encrypted_title).decode(),
+        title=candidate.title,
         start=span.start,
         end=span.end,
         all_day=candidate.all_day,

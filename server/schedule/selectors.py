@@ -3,18 +3,20 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Q, QuerySet, TextField
-from django.db.models.functions import Cast
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from schedule.all_day import encode_date
 from schedule.models import Event, Reminder
 from schedule.occurrences import Candidate, expand_next, expand_overdue, expand_range
-from schedule.types import Occurrence
+from schedule.types import Occurrence, OpenItems
 
 IS_ONE_OFF = Q(recurrence__isnull=True)
 IS_SERIES = Q(recurrence__isnull=False)
+
+# Rows as dictionaries. Columns are selected before a query branches, which builds it faster.
+Rows = QuerySet[Any, Any]
 
 
 def get_event(*, user: User, event_id: UUID) -> Event:
@@ -46,37 +48,32 @@ def list_occurrences(
 ) -> list[Occurrence]:
     """Return the events that touch [start, end) and the open reminders due in it, by start."""
     last_date = encode_date((end - timedelta.resolution).astimezone(time_zone).date())
-    events = list_events(user=user).filter(
+    events = _select_events(user).filter(
         Q(all_day=False, start__lt=end) | Q(all_day=True, start__lte=last_date)
     )
-    reminders = list_reminders(user=user).filter(due_at__lt=end)
+    reminders = _select_reminders(user).filter(due_at__lt=end)
 
     candidates = [
-        *_read_upcoming_events(events, start, time_zone, limit),
-        *_read_upcoming_reminders(reminders, start, limit),
+        *_read_events(events, start, time_zone, limit),
+        *_read_reminders(reminders, start, upcoming_limit=limit, overdue_limit=0),
     ]
     return expand_range(candidates, start=start, end=end, time_zone=time_zone, limit=limit)
 
 
-def list_next_occurrences(
-    *, user: User, start: datetime, time_zone: ZoneInfo, limit: int
-) -> list[Occurrence]:
-    """Return one occurrence per item: its first that is open and not over at start."""
-    candidates = [
-        *_read_upcoming_events(list_events(user=user), start, time_zone, limit),
-        *_read_upcoming_reminders(list_reminders(user=user), start, limit),
-    ]
-    return expand_next(candidates, start=start, time_zone=time_zone, limit=limit)
-
-
-def list_overdue_reminders(*, user: User, now: datetime, limit: int) -> list[Occurrence]:
-    """Return one occurrence per overdue reminder, newest first. A repeating alarm never is."""
-    reminders = list_reminders(user=user)
-    candidates = _read_reminders(
-        reminders.filter(IS_ONE_OFF, done=False, due_at__lte=now).order_by("-due_at")[:limit],
-        reminders.filter(IS_SERIES, is_alarm=False, due_at__lte=now),
+def list_open_items(
+    *, user: User, start: datetime, time_zone: ZoneInfo, upcoming_limit: int, overdue_limit: int
+) -> OpenItems:
+    """Return the items that are not over at start, and the reminders overdue before it."""
+    events = _read_events(_select_events(user), start, time_zone, upcoming_limit)
+    reminders = _read_reminders(
+        _select_reminders(user), start, upcoming_limit=upcoming_limit, overdue_limit=overdue_limit
     )
-    return expand_overdue(candidates, now=now, limit=limit)
+    return OpenItems(
+        upcoming=expand_next(
+            [*events, *reminders], start=start, time_zone=time_zone, limit=upcoming_limit
+        ),
+        overdue=expand_overdue(reminders, now=start - timedelta.resolution, limit=overdue_limit),
+    )
 
 
 def list_overlapping_events(  # noqa: PLR0913
@@ -90,48 +87,46 @@ def list_overlapping_events(  # noqa: PLR0913
 ) -> list[Occurrence]:
     """Return the timed events that share time with [start, end), or with the instant start."""
     range_end = max(end or start, start.astimezone(UTC) + timedelta.resolution)
-    events = list_events(user=user).filter(all_day=False, start__lt=range_end)
+    events = _select_events(user).filter(all_day=False, start__lt=range_end)
     if excluded_event_id is not None:
         events = events.exclude(id=excluded_event_id)
 
-    candidates = _read_upcoming_events(events, start, time_zone, limit)
+    candidates = _read_events(events, start, time_zone, limit)
     return expand_range(candidates, start=start, end=range_end, time_zone=time_zone, limit=limit)
 
 
-def _read_upcoming_events(
-    events: QuerySet[Event], start: datetime, time_zone: ZoneInfo, limit: int
-) -> list[Candidate]:
+def _select_events(user: User) -> Rows:
+    return list_events(user=user).values(
+        "id", "title", "start", "time_zone", "recurrence", "end", "all_day"
+    )
+
+
+def _select_reminders(user: User) -> Rows:
+    return list_reminders(user=user).values(
+        "id", "text", "due_at", "time_zone", "recurrence", "is_alarm", "completed_through"
+    )
+
+
+def _read_events(events: Rows, start: datetime, time_zone: ZoneInfo, limit: int) -> list[Candidate]:
+    """Read every series, and the first one-offs that are not over at start."""
     first_date = encode_date(start.astimezone(time_zone).date())
     one_offs = events.filter(IS_ONE_OFF).order_by("start")
     timed = one_offs.filter(Q(start__gte=start) | Q(end__gt=start), all_day=False)
     all_day = one_offs.filter(Q(start__gte=first_date) | Q(end__gte=first_date), all_day=True)
-    return _read_events(timed[:limit], all_day[:limit], events.filter(IS_SERIES))
 
-
-def _read_upcoming_reminders(
-    reminders: QuerySet[Reminder], start: datetime, limit: int
-) -> list[Candidate]:
-    one_offs = reminders.filter(IS_ONE_OFF, done=False, due_at__gte=start).order_by("due_at")
-    return _read_reminders(one_offs[:limit], reminders.filter(IS_SERIES))
-
-
-def _read_events(*querysets: QuerySet[Event]) -> list[Candidate]:
-    rows = _read_union(querysets, "title", "start", "end", "all_day")
+    rows = timed[:limit].union(all_day[:limit], events.filter(IS_SERIES), all=True)
     return [Candidate(kind="event", **row) for row in rows]
 
 
-def _read_reminders(*querysets: QuerySet[Reminder]) -> list[Candidate]:
-    rows = _read_union(querysets, "text", "due_at", "is_alarm", "completed_through")
-    return [Candidate(kind="reminder", start=row.pop("due_at"), **row) for row in rows]
+def _read_reminders(
+    reminders: Rows, start: datetime, *, upcoming_limit: int, overdue_limit: int
+) -> list[Candidate]:
+    """Read every series, and the open one-offs that are nearest to start on each side."""
+    one_offs = reminders.filter(IS_ONE_OFF, done=False)
+    upcoming = one_offs.filter(due_at__gte=start).order_by("due_at")[:upcoming_limit]
+    overdue = one_offs.filter(due_at__lt=start).order_by("-due_at")[:overdue_limit]
 
-
-def _read_union(
-    querysets: tuple[QuerySet[Any], ...], title_column: str, *columns: str
-) -> list[dict[str, Any]]:
-    # The cast reads the title without decrypting it.
-    encrypted_title = Cast(title_column, TextField())
-    first, *others = (
-        queryset.values("id", "time_zone", "recurrence", *columns, encrypted_title=encrypted_title)
-        for queryset in querysets
-    )
-    return list(first.union(*others, all=True))
+    return [
+        Candidate(kind="reminder", title=row.pop("text"), start=row.pop("due_at"), **row)
+        for row in upcoming.union(overdue, reminders.filter(IS_SERIES), all=True)
+    ]

@@ -42,3 +42,12 @@ class Occurrence:
     all_day: bool
     is_alarm: bool
     recurrence: Recurrence | None
+
+
+@dataclass(frozen=True)
+class OpenItems:
+    """Each list has at most one occurrence per item: its next one, or its latest overdue one."""
+
+    upcoming: list[Occurrence]
+    # Newest first.
+    overdue: list[Occurrence]

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 from assistant.types import RequestContext
 from schedule.all_day import get_local_midnight
 from schedule.descriptions import describe_recurrence
-from schedule.selectors import list_next_occurrences, list_overdue_reminders
+from schedule.selectors import list_open_items
 from schedule.types import Occurrence
 
 MAX_UPCOMING_COUNT = 50
@@ -25,24 +25,25 @@ TRUNCATION_NOTICE = (
 
 def describe_schedule(context: RequestContext) -> str:
     """Return the prompt section with the user's open items, from today on and overdue."""
-    user, time_zone = context.user, context.time_zone
+    time_zone = context.time_zone
     midnight = get_local_midnight(context.composed_at.astimezone(time_zone).date(), time_zone)
 
     # Each list is read with one extra item, which shows whether it is truncated.
-    upcoming = list_next_occurrences(
-        user=user, start=midnight, time_zone=time_zone, limit=MAX_UPCOMING_COUNT + 1
-    )
-    overdue = list_overdue_reminders(
-        user=user, now=midnight - timedelta.resolution, limit=MAX_OVERDUE_COUNT + 1
+    items = list_open_items(
+        user=context.user,
+        start=midnight,
+        time_zone=time_zone,
+        upcoming_limit=MAX_UPCOMING_COUNT + 1,
+        overdue_limit=MAX_OVERDUE_COUNT + 1,
     )
 
     return "\n".join(
         [
             INSTRUCTIONS,
             "Overdue:",
-            *_describe_occurrences(overdue, MAX_OVERDUE_COUNT, time_zone),
+            *_describe_occurrences(items.overdue, MAX_OVERDUE_COUNT, time_zone),
             "Today and later:",
-            *_describe_occurrences(upcoming, MAX_UPCOMING_COUNT, time_zone),
+            *_describe_occurrences(items.upcoming, MAX_UPCOMING_COUNT, time_zone),
         ]
     )
 

@@ -1,4 +1,4 @@
-from schedule.selectors import list_next_occurrences
+from schedule.selectors import list_open_items
 from schedule.services import set_reminder_done, update_reminder
 from schedule.tests.factories import ReminderFactory
 from schedule.tests.times import BERLIN, DAILY, parse_berlin
@@ -8,8 +8,10 @@ NOW = parse_berlin("2027-03-10T12:00")
 
 
 def get_next_open_start(user):
-    [occurrence] = list_next_occurrences(user=user, start=FIRST_DUE_AT, time_zone=BERLIN, limit=1)
-    return occurrence.start
+    items = list_open_items(
+        user=user, start=FIRST_DUE_AT, time_zone=BERLIN, upcoming_limit=1, overdue_limit=0
+    )
+    return items.upcoming[0].start
 
 
 def test_ticking_a_one_off_marks_it_done(user):

@@ -72,7 +72,7 @@ def test_title_with_a_line_break_stays_on_one_line(user, context):
 def test_long_schedule_is_truncated_with_a_notice(user, context, django_assert_num_queries):
     EventFactory.create_batch(MAX_UPCOMING_COUNT + 1, user=user)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         section = describe_schedule(context)
 
     assert len(parse_items(section)) == MAX_UPCOMING_COUNT
