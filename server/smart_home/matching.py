@@ -69,10 +69,10 @@ def match_devices(*, devices: Sequence[Device], query: DeviceQuery, command: str
 
 def _filter_by_area(devices: Sequence[Device], area: str) -> list[Device]:
     area_key = "".join(split_name(area))
+    area_names = {name for device in devices for name in list_area_names(device)}
+    matching_names = {name for name in area_names if "".join(split_name(name)) == area_key}
     devices_in_area = [
-        device
-        for device in devices
-        if any("".join(split_name(name)) == area_key for name in list_area_names(device))
+        device for device in devices if not matching_names.isdisjoint(list_area_names(device))
     ]
     if devices_in_area or not area_key:
         return devices_in_area

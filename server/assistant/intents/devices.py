@@ -5,7 +5,8 @@ from assistant.intents.time_spelling import normalize_numbers
 from assistant.types import RequestContext
 from llm.types import ToolCall
 from smart_home.matching import DeviceQuery, MatchKind, match_devices
-from smart_home.selectors import list_devices
+from smart_home.names import get_terms
+from smart_home.selectors import find_link, list_devices
 
 MAX_BRIGHTNESS = 255
 
@@ -28,7 +29,7 @@ def resolve_device_command(
     slots: Slots, context: RequestContext, *, command: str, brightness: int | None = None
 ) -> ToolCall | None:
     query = parse_device_query(slots)
-    if query is None:
+    if query is None or not has_only_known_terms(query.name, context):
         return None
 
     match = match_devices(devices=list_devices(user=context.user), query=query, command=command)
@@ -45,6 +46,12 @@ def resolve_device_command(
             "brightness": brightness,
         },
     )
+
+
+def has_only_known_terms(name: str, context: RequestContext) -> bool:
+    """Rule out an exact match for `name` without loading and searching the devices."""
+    link = find_link(user=context.user)
+    return link is not None and get_terms(name) <= set(link.device_terms.split())
 
 
 def resolve_brightness(slots: Slots, context: RequestContext) -> ToolCall | None:
