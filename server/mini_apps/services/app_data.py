@@ -32,7 +32,7 @@ def create_initial_data(*, app: MiniApp, stored_values: Mapping[str, str]) -> No
         )
         for key, value in stored_values.items()
     ]
-    _check_quota(entries)
+    _check_quota([entry.byte_count for entry in entries])
     AppData.objects.bulk_create(entries)
 
 
@@ -40,9 +40,7 @@ def create_initial_data(*, app: MiniApp, stored_values: Mapping[str, str]) -> No
 def write_value(*, user: User, app_id: UUID, write: ValueWrite) -> int:
     """Apply `write` and return its key's revision."""
     app = lock_app(user=user, app_id=app_id)
-    # Keys are encrypted, so the database cannot look one up.
-    entries_by_key = {entry.key: entry for entry in app.entries.defer("value")}
-    entry = entries_by_key.pop(write.key, None)
+    entry = _find_entry(app, write.key)
 
     if entry is None:
         entry = AppData(app=app, key=write.key)
@@ -60,9 +58,16 @@ def write_value(*, user: User, app_id: UUID, write: ValueWrite) -> int:
     entry.value = write.value
     entry.byte_count = _count_bytes(write.key, write.value)
     entry.writer_id = write.writer_id
-    _check_quota([*entries_by_key.values(), entry])
+    other_byte_counts = app.entries.exclude(id=entry.id).values_list("byte_count", flat=True)
+    _check_quota([*other_byte_counts, entry.byte_count])
     entry.save()
     return entry.revision
+
+
+def _find_entry(app: MiniApp, key: str) -> AppData | None:
+    # Keys are encrypted, so the database cannot look one up.
+    entry_id = dict(app.entries.values_list("key", "id")).get(key)
+    return app.entries.get(id=entry_id) if entry_id else None
 
 
 def _check_conflict(entry: AppData, write: ValueWrite) -> None:
@@ -82,10 +87,10 @@ def _count_bytes(key: str, value: str) -> int:
     return len(key.encode()) + len(value.encode())
 
 
-def _check_quota(entries: Sequence[AppData]) -> None:
-    byte_count = sum(entry.byte_count for entry in entries)
-    if byte_count > MAX_DATA_BYTE_COUNT or len(entries) > MAX_DATA_KEY_COUNT:
+def _check_quota(byte_counts: Sequence[int]) -> None:
+    byte_count = sum(byte_counts)
+    if byte_count > MAX_DATA_BYTE_COUNT or len(byte_counts) > MAX_DATA_KEY_COUNT:
         raise AppDataFullError(
-            f"{byte_count} bytes in {len(entries)} keys exceed the limit of "
+            f"{byte_count} bytes in {len(byte_counts)} keys exceed the limit of "
             f"{MAX_DATA_BYTE_COUNT} bytes in {MAX_DATA_KEY_COUNT} keys"
         )
