@@ -36,8 +36,9 @@ class MessageStatus(models.TextChoices):
 
 
 class Message(BaseModel):
+    # Services delete the messages first. CASCADE would take one query per 100 conversations.
     conversation = models.ForeignKey(
-        Conversation, on_delete=models.CASCADE, related_name="messages", db_index=False
+        Conversation, on_delete=models.DO_NOTHING, related_name="messages", db_index=False
     )
     sequence_number = models.PositiveIntegerField()
     role = models.CharField(max_length=16, choices=MessageRole)

@@ -38,7 +38,7 @@ class Migration(migrations.Migration):
                 ('action', core.fields.EncryptedJSONField(null=True)),
                 ('status', models.CharField(choices=[('streaming', 'Streaming'), ('done', 'Done'), ('failed', 'Failed'), ('stopped', 'Stopped')], max_length=16)),
                 ('updated_at', models.DateTimeField(default=django.utils.timezone.now)),
-                ('conversation', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, related_name='messages', to='conversations.conversation')),
+                ('conversation', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.DO_NOTHING, related_name='messages', to='conversations.conversation')),
             ],
         ),
         migrations.AddIndex(

@@ -16,9 +16,10 @@ def rename_conversation(*, conversation: Conversation, title: str) -> Conversati
 
 @transaction.atomic
 def delete_conversation(*, conversation: Conversation) -> None:
-    # The lock keeps a concurrent send from adding messages between the cascade's statements.
+    # The lock keeps a concurrent send from adding messages between the two deletions.
     lock_user(user_id=conversation.user_id)
     publish_message_changes(user_id=conversation.user_id, conversation_id=conversation.id)
+    conversation.messages.all().delete()
     conversation.delete()
 
 
