@@ -21,3 +21,9 @@ textarea {
     transform: translateZ(0);
   }
 }
+
+/* A phone draws no focus ring around a text input. */
+input,
+textarea {
+  outline: none;
+}
