@@ -8,7 +8,7 @@ from llm.types import ToolCall
 
 # "Add" and "schedule" also start requests for things that are not events.
 OTHER_OBJECT_PATTERN = re.compile(
-    r"\b(?:alarms?|timers?|lists?|calendar|agenda|schedule|e-?mails?|messages?|texts?|to)\b|^\d+$",
+    r"\b(?:alarms?|timers?|lists?|calendar|agenda|schedule|e-?mails?|messages?|texts?|to|on$|off$)\b",
     re.IGNORECASE,
 )
 

@@ -3,7 +3,7 @@
 import re
 
 from assistant.intents.durations import parse_delay
-from assistant.intents.time_parser import WEEKDAY, parse_time_parts
+from assistant.intents.time_parser import MONTH, WEEKDAY, parse_time_parts
 from assistant.intents.time_spelling import normalize_time_text
 
 MAX_TIME_WORD_COUNT = 12
@@ -16,7 +16,7 @@ UNREAD_CLAUSE_PATTERN = re.compile(
     r"|(?:at|by|from|between) \d\S*|\d+th|in the (?:morning|afternoon|evening)|at night"
     r"|january|february|march|april|june|july|august|september|october|november|december"
     r"|before|after|until|till|starting|except|unless|instead|if|when|whenever|then|also|but"
-    r"|remind\w*)\b|[?!;]"
+    r"|remind\w*|and (?:set|add|wake))\b|[?!;]"
 )
 # A subject that ends with one of these was cut in the middle of a phrase.
 DANGLING_WORD_PATTERN = re.compile(
@@ -25,9 +25,13 @@ DANGLING_WORD_PATTERN = re.compile(
 )
 # Such a subject is a question, or refers to something earlier in the conversation.
 REFERENCE_PATTERN = re.compile(r"^(?:it|that|this|them|what|who|how|why|where|which|me|to)\b")
+# In "remind me at ten to five to leave", the subject does not start at "five".
+LEADING_NUMBER_PATTERN = re.compile(r"^\d")
 SENTENCE_BREAK_PATTERN = re.compile(r"(?<!\b(?:dr|mr|ms|st))(?<!\bmrs)\. |, thank", re.IGNORECASE)
-# In "buy 2 tomorrow" and "book a table tomorrow for 4", the number is not an hour.
-QUANTITY_PATTERN = re.compile(rf"(?:^|\bfor )[\d:. ]+(?:$|today|tomorrow|on |{WEEKDAY})")
+# In "catch bus 12 on Monday" and "book a table tomorrow for 4", the number is not an hour.
+QUANTITY_PATTERN = re.compile(
+    rf"(?:^|\bfor )\d[\d:. ]*+(?!(?:[ap]m|oclock|st|nd|rd|th|{MONTH})\b|-|min|hour)"
+)
 
 
 def split_trailing_time(text: str) -> tuple[str, str]:
@@ -49,6 +53,7 @@ def is_complete_subject(subject: str) -> bool:
         or UNREAD_CLAUSE_PATTERN.search(normalized_subject)
         or DANGLING_WORD_PATTERN.search(normalized_subject)
         or REFERENCE_PATTERN.search(normalized_subject)
+        or LEADING_NUMBER_PATTERN.search(normalized_subject)
     )
 
 

@@ -14,6 +14,7 @@ DAY = r"(?P<day>\d{1,2})"
 ORDINAL_SUFFIX = "(?:st|nd|rd|th)"
 YEAR = r"(?: (?P<year>20\d\d))?"
 HOUR = r"(?P<hour>\d{1,2})"
+MINUTE_UNIT = "(?: min(?:ute)?s?)?"
 MERIDIEM = "(?: oclock)?(?: (?P<meridiem>am|pm))?"
 CLOCK_PREPOSITION = "(?:(?:at|for|by) )?(?:(?:around|about) )?"
 
@@ -32,9 +33,9 @@ DATE_PARTS = (
     rf"(?:the )?{DAY}{ORDINAL_SUFFIX}(?! {WEEKDAY})",
 )
 CLOCK_PARTS = (
-    rf"(?:a )?(?P<minute>half|quarter|\d\d?)(?: min(?:ute)?s?)? (?:past|after) {HOUR}{MERIDIEM}",
-    # "5 to 6" may be a range, so a number before "to" needs its unit.
-    rf"(?:a )?(?P<minutes_to>quarter|\d\d?(?= min))(?: min(?:ute)?s?)? to {HOUR}{MERIDIEM}",
+    rf"(?:a )?(?P<minute>half|quarter|\d\d?){MINUTE_UNIT} (?:past|after) {HOUR}{MERIDIEM}",
+    # "5 to 6" and "10 to 4" may be ranges, so those minutes need their unit.
+    rf"(?:a )?(?P<minutes_to>quarter|2[05]|\d\d?(?= min)){MINUTE_UNIT} to {HOUR}{MERIDIEM}",
     rf"{HOUR}(?:[:. ](?P<minute>[0-5]\d)(?::(?P<second>[0-5]\d))?)?{MERIDIEM}",
     r"(?:12 )?(?P<hour>midnight)",
 )

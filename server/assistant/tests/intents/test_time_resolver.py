@@ -27,6 +27,7 @@ def format_start(resolved_time):
         ("noon", "12:00"),
         ("half past six", "18:30"),
         ("a quarter to nine", "08:45"),
+        ("twenty to nine", "08:40"),
         ("7 in the evening", "19:00"),
     ],
 )
