@@ -1,6 +1,8 @@
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { resolveTimeZone } from './timeZone';
+
 /**
  * A local date and time without a zone, as the epoch milliseconds of the same reading in UTC.
  * Every day is 24 hours long in this form, so calendar arithmetic needs no zone look-up.
@@ -11,7 +13,8 @@ export type WallClock = number;
 const dayStartOffsetsByZone = new Map<string, Map<number, number>>();
 
 function readOffsetMs(instant: number, timeZone: string): number {
-  return Math.round(tzOffset(timeZone, new Date(instant)) * millisecondsInMinute);
+  const offsetMinutes = tzOffset(resolveTimeZone(timeZone), new Date(instant));
+  return Math.round(offsetMinutes * millisecondsInMinute);
 }
 
 function getDayStartOffsetMs(utcDayIndex: number, timeZone: string): number {

@@ -28,6 +28,14 @@ it('loads the agenda with Retry after a failure', async () => {
   expect(await screen.findByText('Dentist')).toBeOnTheScreen();
 });
 
+it('lists a series whose time zone this phone does not know', async () => {
+  await renderItems(
+    buildEvent({ timeZone: 'Europe/Unknown', recurrence: { frequency: 'yearly' } }),
+  );
+
+  expect(await screen.findByText('15:00')).toBeOnTheScreen();
+});
+
 it('puts Overdue above the days and Later below them', async () => {
   await renderItems(
     buildEvent({ title: 'Wedding', start: '2027-08-01T10:00Z' }),

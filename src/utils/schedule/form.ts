@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { getSeries, getTitle, isAllDay } from './occurrences';
 import type { Recurrence } from '../../types/api';
 import type { ScheduleItem } from '../../types/schedule';
+import { resolveTimeZone } from '../timeZone';
 import { getDayStart, getIsoWeekday, toInstant, toWallClock, type WallClock } from '../wallClock';
 
 const DEFAULT_ALARM_MINUTES = 15;
@@ -52,7 +53,7 @@ export function createBlankForm(
 export function createItemForm(item: ScheduleItem, deviceTimeZone: string): ScheduleForm {
   const allDay = isAllDay(item);
   // A series is edited in its own zone, where its weekdays and clock time hold.
-  const timeZone = item.recurrence && !allDay ? item.timeZone : deviceTimeZone;
+  const timeZone = item.recurrence && !allDay ? resolveTimeZone(item.timeZone) : deviceTimeZone;
   const event = item.kind === 'event' ? item : undefined;
 
   function toFormTime(instant: number, defaultTimeMs: number): WallClock {
