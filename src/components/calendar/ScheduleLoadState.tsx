@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AgendaSkeleton } from './AgendaSkeleton';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { ErrorState, SkeletonRows } from '../shared';
+import { ErrorState } from '../shared';
 
 interface ScheduleLoadStateProps {
   /** Null while the schedule is still loading. */
@@ -14,7 +15,7 @@ export function ScheduleLoadState({ error, onRetry }: ScheduleLoadStateProps): R
   const { t } = useTranslation('calendar');
 
   if (!error) {
-    return <SkeletonRows />;
+    return <AgendaSkeleton />;
   }
   return (
     <ErrorState title={t('agenda.loadFailed')} message={getErrorMessage(error)} onRetry={onRetry} />
