@@ -106,6 +106,17 @@ test('adds spoken turns to the conversation and reads each reply once', async ({
   expect(await getSpokenText(page)).toBe('A robin. A wren.');
 });
 
+test('keeps the state in view above a picker on a small phone', async ({ page, email }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, email);
+  await openTalkMode(page);
+  await speakToApp(page, 'call Alex');
+
+  await page.getByRole('button', { name: 'Confirm' }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('heading', { name: 'Listening' })).toBeInViewport({ ratio: 1 });
+});
+
 test('Talk Mode has no serious accessibility violation', async ({ page, email }) => {
   await signIn(page, email);
   await openTalkMode(page);

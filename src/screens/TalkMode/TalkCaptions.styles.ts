@@ -1,7 +1,7 @@
 import { createUseStyles, radius, spacing } from '../../theme';
 
 export const useStyles = createUseStyles(({ colors }) => ({
-  container: { alignSelf: 'stretch', gap: spacing.lg },
+  container: { gap: spacing.md },
   // Holds a short exchange, so that the circle does not move as the text arrives.
   reservedSpace: { minHeight: 132 },
   transcript: {

@@ -15,10 +15,15 @@ interface TalkCaptionsProps {
 export function TalkCaptions({ state, showsResponse }: TalkCaptionsProps): ReactElement {
   const { t } = useTranslation('voice');
   const styles = useStyles();
-  const { phase, transcript } = state;
+  const { phase, pauseReason, transcript } = state;
 
   return (
     <View style={[styles.container, showsResponse && styles.reservedSpace]}>
+      {pauseReason && (
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t(`pauseHint.${pauseReason}`)}
+        </Text>
+      )}
       {transcript !== '' && (
         <View style={styles.transcript}>
           <Text color="textSecondary" align="center">

@@ -1,8 +1,12 @@
 import { createUseStyles, shadows, spacing } from '../../theme';
 
 export const useStyles = createUseStyles(({ colors }) => ({
-  container: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    padding: spacing.lg,
+  },
   microphone: { boxShadow: shadows.accent },
   openMicrophone: { backgroundColor: colors.error },
 }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useStyles } from './TalkControls.styles';
 import { isActive, isResponding, type TalkPhase } from './talkReducer';
-import { IconButton, Text } from '../../components/shared';
+import { IconButton } from '../../components/shared';
 
 const SIDE_BUTTON_SIZE = 48;
 const MICROPHONE_SIZE = 88;
@@ -30,36 +30,31 @@ export function TalkControls({
   const isListening = phase === 'listening';
 
   return (
-    <View style={styles.container}>
-      <View style={styles.buttons}>
-        <IconButton
-          icon="x"
-          label={t('talkMode.close')}
-          size={SIDE_BUTTON_SIZE}
-          variant="surface"
-          onPress={onClose}
-        />
-        <IconButton
-          icon={isResponding(phase) ? 'pause' : 'mic'}
-          label={isActive(phase) ? t('talkMode.pause') : t('talkMode.resume')}
-          variant="filled"
-          size={MICROPHONE_SIZE}
-          iconSize={MICROPHONE_ICON_SIZE}
-          style={isListening ? styles.openMicrophone : styles.microphone}
-          onPress={isActive(phase) ? onPause : onResume}
-        />
-        <IconButton
-          icon="skip-forward"
-          label={t('talkMode.skip')}
-          size={SIDE_BUTTON_SIZE}
-          variant="surface"
-          disabled={!isResponding(phase)}
-          onPress={onSkip}
-        />
-      </View>
-      <Text variant="caption" color="textSecondary" align="center">
-        {isListening ? t('talkMode.listeningExitHint') : t('talkMode.exitHint')}
-      </Text>
+    <View style={styles.buttons}>
+      <IconButton
+        icon="x"
+        label={t('talkMode.close')}
+        size={SIDE_BUTTON_SIZE}
+        variant="surface"
+        onPress={onClose}
+      />
+      <IconButton
+        icon={isResponding(phase) ? 'pause' : 'mic'}
+        label={isActive(phase) ? t('talkMode.pause') : t('talkMode.resume')}
+        variant="filled"
+        size={MICROPHONE_SIZE}
+        iconSize={MICROPHONE_ICON_SIZE}
+        style={isListening ? styles.openMicrophone : styles.microphone}
+        onPress={isActive(phase) ? onPause : onResume}
+      />
+      <IconButton
+        icon="skip-forward"
+        label={t('talkMode.skip')}
+        size={SIDE_BUTTON_SIZE}
+        variant="surface"
+        disabled={!isResponding(phase)}
+        onPress={onSkip}
+      />
     </View>
   );
 }

@@ -1,14 +1,15 @@
 import { createUseStyles, spacing } from '../../theme';
 
 export const useStyles = createUseStyles(() => ({
-  content: { flexGrow: 1 },
-  exitArea: {
+  // Shares the free space with the scroll view below it, but never shrinks or scrolls away.
+  statusArea: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xxl,
-    paddingVertical: spacing.lg,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
-  card: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { flexGrow: 1 },
+  captionArea: { flexGrow: 1, paddingHorizontal: spacing.xxl, paddingBottom: spacing.md },
+  card: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  exitHint: { paddingHorizontal: spacing.lg },
 }));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
 import { useTalkMode } from './hooks/useTalkMode';
@@ -10,7 +11,7 @@ import { TalkControls } from './TalkControls';
 import { useStyles } from './TalkMode.styles';
 import { isActive } from './talkReducer';
 import { TalkStatus } from './TalkStatus';
-import { FadeIn, Screen } from '../../components/shared';
+import { FadeIn, Screen, Text } from '../../components/shared';
 import { SpeechAccessCard } from '../../components/voice/SpeechAccessCard';
 import type { AppStackScreenProps } from '../../types/navigation';
 
@@ -18,8 +19,8 @@ export function TalkModeScreen({
   navigation,
   route,
 }: AppStackScreenProps<'TalkMode'>): ReactElement {
+  const { t } = useTranslation('voice');
   const styles = useStyles();
-  const scrollViewRef = useRef<ScrollView>(null);
   const [conversationId] = useState(() => route.params?.conversationId ?? randomUUID());
   const { state, access, action, voiceLevel, pauseTalk, skipResponse, endTalk } =
     useTalkMode(conversationId);
@@ -29,22 +30,18 @@ export function TalkModeScreen({
     if (state.phase === 'ended') navigation.goBack();
   }, [state.phase, navigation]);
 
-  function revealCard(): void {
-    if (hasCard) scrollViewRef.current?.scrollToEnd({ animated: false });
-  }
-
   return (
     <Screen edges={['top', 'bottom']}>
       {isActive(state.phase) && <KeepAwake />}
 
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.content}
-        onContentSizeChange={revealCard}
-      >
-        {/* Screen readers read the content and use the close button instead. */}
-        <Pressable accessible={false} onPress={endTalk} style={styles.exitArea}>
-          <TalkStatus state={state} voiceLevel={voiceLevel} hasCard={hasCard} />
+      {/* Screen readers read the content of both exit areas, and use the close button instead. */}
+      <Pressable accessible={false} onPress={endTalk} style={styles.statusArea}>
+        <TalkStatus state={state} voiceLevel={voiceLevel} hasCard={hasCard} />
+      </Pressable>
+
+      {/* The key returns the scroll position to the top for each new turn. */}
+      <ScrollView key={state.replyId} contentContainerStyle={styles.content}>
+        <Pressable accessible={false} onPress={endTalk} style={styles.captionArea}>
           <TalkCaptions state={state} showsResponse={!hasCard} />
         </Pressable>
 
@@ -58,6 +55,10 @@ export function TalkModeScreen({
             <SpeechAccessCard access={access} onDeclineConsent={endTalk} />
           </FadeIn>
         )}
+
+        <Text variant="caption" color="textSecondary" align="center" style={styles.exitHint}>
+          {state.phase === 'listening' ? t('talkMode.listeningExitHint') : t('talkMode.exitHint')}
+        </Text>
       </ScrollView>
 
       <TalkControls

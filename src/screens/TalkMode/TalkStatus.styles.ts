@@ -1,5 +1,6 @@
 import { createUseStyles, spacing } from '../../theme';
 
 export const useStyles = createUseStyles(() => ({
-  container: { alignItems: 'center', gap: spacing.xs },
+  container: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  inline: { flexDirection: 'row' },
 }));

@@ -10,8 +10,7 @@ import { Text } from '../../components/shared';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getToneColors, type Tone } from '../../theme';
 
-const CIRCLE_SIZE = 160;
-const COMPACT_CIRCLE_SIZE = 96;
+const CIRCLE_SIZES = { full: 160, compact: 96, inline: 36 };
 const SHORT_WINDOW_HEIGHT = 700;
 
 const PHASE_TONES: Record<TalkPhase, Tone> = {
@@ -29,35 +28,33 @@ interface TalkStatusProps {
   hasCard: boolean;
 }
 
+function selectLayout(isWindowShort: boolean, hasCard: boolean): keyof typeof CIRCLE_SIZES {
+  if (isWindowShort && hasCard) return 'inline';
+  return isWindowShort || hasCard ? 'compact' : 'full';
+}
+
 export function TalkStatus({ state, voiceLevel, hasCard }: TalkStatusProps): ReactElement {
   const { t } = useTranslation('voice');
   const styles = useStyles();
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const layout = selectLayout(height / fontScale < SHORT_WINDOW_HEIGHT, hasCard);
   const { phase, pauseReason } = state;
   const tone = PHASE_TONES[phase];
   const label = t(`phase.${phase}`);
-  const hint = pauseReason && t(`pauseHint.${pauseReason}`);
 
-  useAnnouncement(hint ? `${label}. ${hint}` : label);
+  useAnnouncement(pauseReason ? `${label}. ${t(`pauseHint.${pauseReason}`)}` : label);
 
   return (
-    <View style={styles.container}>
-      {!(hasCard && isWindowShort) && (
-        <VoiceCircle
-          size={hasCard || isWindowShort ? COMPACT_CIRCLE_SIZE : CIRCLE_SIZE}
-          tone={tone}
-          voiceLevel={voiceLevel}
-          isPulsing={isResponding(phase)}
-        />
-      )}
+    <View style={[styles.container, layout === 'inline' && styles.inline]}>
+      <VoiceCircle
+        size={CIRCLE_SIZES[layout]}
+        tone={tone}
+        voiceLevel={voiceLevel}
+        isPulsing={isResponding(phase)}
+      />
       <Text role="heading" variant="title" color={getToneColors(tone).foreground} align="center">
         {label}
       </Text>
-      {hint ? (
-        <Text variant="bodySmall" color="textSecondary" align="center">
-          {hint}
-        </Text>
-      ) : null}
     </View>
   );
 }
