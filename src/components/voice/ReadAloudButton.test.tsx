@@ -46,5 +46,5 @@ it('reports a failure of the speech engine', async () => {
 
   speechSynthesis.endUtterance('failed');
 
-  expect(await screen.findByText('This phone couldn’t read that aloud.')).toBeOnTheScreen();
+  expect(await screen.findByText("This phone couldn't read that aloud.")).toBeOnTheScreen();
 });

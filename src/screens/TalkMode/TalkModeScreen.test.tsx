@@ -161,7 +161,7 @@ describe('pausing', () => {
       act(() => adapters.speechRecognition.emitSilence());
     }
 
-    expect(screen.getByText(/I didn’t hear anything/)).toBeOnTheScreen();
+    expect(screen.getByText(/I didn't hear anything/)).toBeOnTheScreen();
     expect(adapters.speechRecognition.isListening()).toBe(false);
   });
 
@@ -202,8 +202,8 @@ describe('errors', () => {
 
     await speakToApp(adapters, 'Name a cat');
 
-    await waitForSpeech(adapters, /You’re offline/);
-    expect(screen.getByRole('alert', { name: /I’ll answer as soon as/ })).toBeOnTheScreen();
+    await waitForSpeech(adapters, /You're offline/);
+    expect(screen.getByRole('alert', { name: /I'll answer as soon as/ })).toBeOnTheScreen();
   });
 
   it('speaks the reply to an offline message after reconnecting', async () => {
