@@ -15,6 +15,7 @@ import {
 import type { PermissionState } from '../types/permissions';
 import type { Recognizer } from '../types/speech';
 import { findClosestLocale } from '../utils/speechLanguage';
+import { createTaskQueue } from '../utils/taskQueue';
 
 export interface RecognitionRequest {
   recognizer: Recognizer;
@@ -41,7 +42,7 @@ const VOLUME_INTERVAL_MS = 100;
 const ANNOUNCEMENT_DURATION_MS = 1_500;
 
 // Native events carry no session id, so a session starts only after the previous one has ended.
-let sessionQueue = Promise.resolve();
+const enqueueSession = createTaskQueue();
 
 function waitForDelay(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -123,10 +124,10 @@ export const nativeSpeechRecognition: SpeechRecognitionAdapter = {
     const session = new NativeRecognitionSession(listener);
     const releaseAudioSession = retainAudioSession();
 
-    sessionQueue = sessionQueue
-      .then(waitForScreenReader)
-      .then(() => session.run(buildOptions(request)))
-      .finally(releaseAudioSession);
+    void enqueueSession(async () => {
+      await waitForScreenReader();
+      await session.run(buildOptions(request));
+    }).finally(releaseAudioSession);
     return session;
   },
 };
