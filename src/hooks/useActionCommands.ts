@@ -19,7 +19,10 @@ interface ActionCommands {
   confirm: (options: ConfirmOptions) => void;
   cancel: () => void;
   reportContactNotFound: () => void;
+  /** Stays true until a permission prompt that follows Confirm has been answered. */
   isConfirming: boolean;
+  /** True when Confirm saved an item whose alert this phone has no permission to show. */
+  isAlertBlocked: boolean;
   error: Error | null;
   submittedAt: number;
   /** The result that this phone has queued, which the server may not have received yet. */
@@ -28,14 +31,15 @@ interface ActionCommands {
 
 interface Command {
   run: () => Promise<CallResult | void>;
-  isConfirmation?: boolean;
+  /** Set for Confirm only. */
+  confirmOptions?: ConfirmOptions;
 }
 
 /** Runs one command at a time for the action of `messageId`, and ignores any other meanwhile. */
 export function useActionCommands(messageId: string): ActionCommands {
   const { dialer } = useAdapters();
   const { cache, outbox } = useUserStore();
-  const { requestPermission: requestNotificationPermission } = useNotificationPermission();
+  const notifications = useNotificationPermission();
 
   const mutationKey = ['action', messageId];
   const mutation = useMutation({
@@ -70,19 +74,22 @@ export function useActionCommands(messageId: string): ActionCommands {
       void cache.queryClient.invalidateQueries({ queryKey: [resource] });
     }
     if (action?.state === 'done' && options.hasAlert) {
-      await requestNotificationPermission();
+      await notifications.requestPermission();
     }
     if (action?.state === 'confirmed' && options.dialableNumber) {
       return openDialer(options.dialableNumber);
     }
   }
 
+  const hasSavedAlert = mutation.isSuccess && mutation.variables.confirmOptions?.hasAlert === true;
+
   return {
     confirm: (options) =>
-      startCommand({ run: () => runConfirmation(options), isConfirmation: true }),
+      startCommand({ run: () => runConfirmation(options), confirmOptions: options }),
     cancel: () => startCommand({ run: () => submitCancellation(cache, messageId) }),
     reportContactNotFound: () => startCommand({ run: () => reportCallResult('contact_not_found') }),
-    isConfirming: mutation.isPending && mutation.variables.isConfirmation === true,
+    isConfirming: mutation.isPending && mutation.variables.confirmOptions !== undefined,
+    isAlertBlocked: hasSavedAlert && notifications.permission !== 'granted',
     error: mutation.error,
     submittedAt: mutation.submittedAt,
     callResult: mutation.data?.messageId === messageId ? mutation.data : undefined,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useAppForeground } from './useAppForeground';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useUserStore } from '../contexts/UserStoreProvider';
+import { obtainPermission } from '../services/permissions';
 import { readSpeechConsent, writeSpeechConsent } from '../services/speechConsent';
 import type { Recognizer, SpeechAccessBlocker } from '../types/speech';
 
@@ -27,7 +28,10 @@ export function useSpeechAccess(
   async function findBlocker(recognizer: Recognizer): Promise<SpeechAccessBlocker | null> {
     if (!recognizer.isOnDevice && !(await readSpeechConsent(preferences))) return 'consentRequired';
 
-    const permission = await speechRecognition.requestPermission(recognizer);
+    const permission = await obtainPermission({
+      getPermission: () => speechRecognition.getPermission(recognizer),
+      requestPermission: () => speechRecognition.requestPermission(recognizer),
+    });
     return permission === 'granted' ? null : 'permissionDenied';
   }
 

@@ -1,3 +1,4 @@
+import { obtainPermission } from './permissions';
 import type { ContactsAdapter } from '../adapters/contacts';
 import { type ContactNumber, findContactNumbers } from '../utils/contactMatching';
 
@@ -11,10 +12,7 @@ export async function lookUpContact(
   contactName: string,
   { canPrompt }: { canPrompt: boolean },
 ): Promise<ContactLookupResult> {
-  let permission = await contacts.getPermission();
-  if (permission === 'undetermined' && canPrompt) {
-    permission = await contacts.requestPermission();
-  }
+  const permission = canPrompt ? await obtainPermission(contacts) : await contacts.getPermission();
   if (permission !== 'granted') {
     return { access: 'none', numbers: [] };
   }

@@ -84,6 +84,16 @@ describe('Confirm', () => {
     await waitFor(async () => expect(await adapters.notifications.getPermission()).toBe('granted'));
   });
 
+  it('says that there will be no alert when notifications are denied', async () => {
+    const adapters = createFakeAdapters();
+    adapters.notifications.setPermission('denied');
+    await renderActionCard(buildReminderAction(), { adapters });
+
+    await pressButton('Confirm');
+
+    expect(await screen.findByText(/this phone won't alert you/)).toBeOnTheScreen();
+  });
+
   it('can be repeated after a network error', async () => {
     const { adapters } = await renderActionCard(buildReminderAction());
     await screen.findByRole('button', { name: 'Confirm' });

@@ -9,8 +9,8 @@ export function getActionStatus(
   { blockedStatus }: ActionPresentation,
   { isConfirming, needsChoice }: { isConfirming: boolean; needsChoice: boolean },
 ): ActionStatus {
-  if (state !== 'proposed' && state !== 'confirmed') return state;
   if (state === 'confirmed' || isConfirming) return 'running';
+  if (state !== 'proposed') return state;
   if (blockedStatus) return blockedStatus;
   return needsChoice ? 'needsChoice' : 'ready';
 }
@@ -18,10 +18,13 @@ export function getActionStatus(
 export function getOutcomeSentence(
   action: Action,
   presentation: ActionPresentation,
+  { status, isAlertBlocked }: { status: ActionStatus; isAlertBlocked: boolean },
 ): string | undefined {
-  switch (action.state) {
+  switch (status) {
     case 'done':
-      return presentation.doneSentence;
+      return isAlertBlocked
+        ? i18n.t('actions:doneWithoutAlert', { doneSentence: presentation.doneSentence })
+        : presentation.doneSentence;
     case 'cancelled':
       return i18n.t('actions:cancelledSentence');
     case 'failed':

@@ -49,7 +49,10 @@ export function useAction(message: ActionMessage = EMPTY_MESSAGE): ActionControl
       if (status === 'ready') commands.confirm({ ...presentation, entityIds: choice?.entityIds });
     },
     cancel: status === 'unavailable' ? commands.reportContactNotFound : commands.cancel,
-    outcomeSentence: getOutcomeSentence(action, presentation),
+    outcomeSentence: getOutcomeSentence(action, presentation, {
+      status,
+      isAlertBlocked: commands.isAlertBlocked,
+    }),
     requestError: hasRequestError ? getErrorMessage(commands.error) : undefined,
     submittedAt: commands.submittedAt,
   };

@@ -12,6 +12,7 @@ import type { DeviceEvent } from '../../types/deviceCalendar';
 import type { ScheduleSnapshot } from '../../types/schedule';
 import { buildDeviceEvents } from '../../utils/schedule/deviceEvents';
 import { createTaskQueue } from '../../utils/taskQueue';
+import { obtainPermission } from '../permissions';
 
 type CopyingRefusal = 'permissionDenied' | 'noCalendar';
 
@@ -69,7 +70,7 @@ export function reconcileCalendarCopies(
 export async function enableCalendarCopies(
   deviceCalendar: DeviceCalendarAdapter,
 ): Promise<CopyingRefusal | null> {
-  if ((await deviceCalendar.requestPermission()) !== 'granted') {
+  if ((await obtainPermission(deviceCalendar)) !== 'granted') {
     return 'permissionDenied';
   }
 
