@@ -14,7 +14,7 @@ import {
 } from './recognitionSession';
 import type { PermissionState } from '../types/permissions';
 import type { Recognizer } from '../types/speech';
-import { findClosestLocale } from '../utils/speechLanguage';
+import { findClosestLocale } from '../utils/speech/speechLanguage';
 import { createTaskQueue } from '../utils/taskQueue';
 
 export interface RecognitionRequest {

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { submitCancellation, submitConfirmation } from '../services/actions';
+import { submitCancellation, submitConfirmation } from '../services/actions/actionCommands';
 import { playHaptic } from '../services/haptics';
 import { CALL_RESULT_OPERATION, type CallResult } from '../services/outbox/callResultOperation';
 

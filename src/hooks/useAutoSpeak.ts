@@ -6,7 +6,7 @@ import { useCurrentUser } from './useCurrentUser';
 import { DICTATION_OWNER_ID } from './useDictation';
 import { useReadAloud } from './useReadAloud';
 import { useScreenExit } from './useScreenExit';
-import { getAudioFocusOwnerId, releaseAudioFocus } from '../services/audioFocus';
+import { getAudioFocusOwnerId, releaseAudioFocus } from '../services/voice/audioFocus';
 import type { Message } from '../types/api';
 
 /** Reads a reply that finishes while the screen is focused, and ends all reading on exit. */

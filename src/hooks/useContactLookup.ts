@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersProvider';
-import { type ContactLookupResult, lookUpContact } from '../services/contactLookup';
+import { type ContactLookupResult, lookUpContact } from '../services/actions/contactLookup';
 
 export interface ContactLookup {
   result: ContactLookupResult | undefined;

@@ -8,8 +8,8 @@ import { useSpeechAccess, type SpeechAccess } from './useSpeechAccess';
 import type { RecognitionSession } from '../adapters/recognitionSession';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useOverlays } from '../contexts/OverlayContext';
-import { acquireAudioFocus, releaseAudioFocus } from '../services/audioFocus';
 import { playHaptic } from '../services/haptics';
+import { acquireAudioFocus, releaseAudioFocus } from '../services/voice/audioFocus';
 import type { RecognitionResult, Recognizer } from '../types/speech';
 
 export const DICTATION_OWNER_ID = 'dictation';

@@ -5,9 +5,9 @@ import { useCurrentUser } from './useCurrentUser';
 import type { Utterance } from '../adapters/speechSynthesis';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useOverlays } from '../contexts/OverlayContext';
-import { acquireAudioFocus, releaseAudioFocus } from '../services/audioFocus';
-import { guessLanguageCode } from '../utils/speechLanguage';
-import { getSpokenSentences } from '../utils/speechText';
+import { acquireAudioFocus, releaseAudioFocus } from '../services/voice/audioFocus';
+import { guessLanguageCode } from '../utils/speech/speechLanguage';
+import { getSpokenSentences } from '../utils/speech/speechText';
 
 interface ReadAloud {
   playUtterances: (ownerId: string, utterances: Utterance[]) => Promise<void>;

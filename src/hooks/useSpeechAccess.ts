@@ -5,7 +5,7 @@ import { useAppForeground } from './useAppForeground';
 import { useAdapters } from '../contexts/AdaptersProvider';
 import { useUserStore } from '../contexts/UserStoreProvider';
 import { obtainPermission } from '../services/permissions';
-import { readSpeechConsent, writeSpeechConsent } from '../services/speechConsent';
+import { readSpeechConsent, writeSpeechConsent } from '../services/voice/speechConsent';
 import type { Recognizer, SpeechAccessBlocker } from '../types/speech';
 
 export interface SpeechAccess {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useVoiceSettings } from '../../hooks/useVoiceSettings';
-import { releaseAudioFocus } from '../../services/audioFocus';
 import { playHaptic } from '../../services/haptics';
+import { releaseAudioFocus } from '../../services/voice/audioFocus';
 import { IconButton } from '../shared';
 
 export function AutoSpeakButton(): ReactElement {

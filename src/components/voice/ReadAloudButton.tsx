@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHasAudioFocus } from '../../hooks/useHasAudioFocus';
 import { useReadAloud } from '../../hooks/useReadAloud';
-import { releaseAudioFocus } from '../../services/audioFocus';
+import { releaseAudioFocus } from '../../services/voice/audioFocus';
 import { IconButton } from '../shared';
 
 const ICON_SIZE = 18;

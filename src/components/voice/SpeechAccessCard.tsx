@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SpeechAccess } from '../../hooks/useSpeechAccess';
-import { SPEECH_PROVIDER_NAME } from '../../services/speechConsent';
+import { SPEECH_PROVIDER_NAME } from '../../services/voice/speechConsent';
 import { Button, PermissionCard } from '../shared';
 
 interface SpeechAccessCardProps {

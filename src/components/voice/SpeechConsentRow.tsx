@@ -6,7 +6,7 @@ import {
   readSpeechConsent,
   SPEECH_PROVIDER_NAME,
   writeSpeechConsent,
-} from '../../services/speechConsent';
+} from '../../services/voice/speechConsent';
 import { ListRow, Switch } from '../shared';
 
 export function SpeechConsentRow(): ReactElement {

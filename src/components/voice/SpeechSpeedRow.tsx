@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStyles } from './SpeechSpeedRow.styles';
 import { useReadAloud } from '../../hooks/useReadAloud';
 import { useVoiceSettings } from '../../hooks/useVoiceSettings';
-import { APP_LANGUAGE_CODE } from '../../utils/speechLanguage';
+import { APP_LANGUAGE_CODE } from '../../utils/speech/speechLanguage';
 import { IconButton, ListRow, Slider } from '../shared';
 
 const MIN_RATE = 0.5;

@@ -4,8 +4,8 @@ import { VoiceSettingsCard } from './VoiceSettingsCard';
 import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
 import { renderWithProviders } from '../../../dev/testing/render';
-import { readSpeechConsent, writeSpeechConsent } from '../../services/speechConsent';
 import { UserStorage } from '../../services/storage/UserStorage';
+import { readSpeechConsent, writeSpeechConsent } from '../../services/voice/speechConsent';
 
 async function toggleSwitch(name) {
   await userEvent.press(screen.getByRole('switch', { name }));

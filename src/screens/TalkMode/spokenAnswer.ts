@@ -1,7 +1,7 @@
 import { getChoiceLabel } from './talkResponse';
 import type { ActionController } from '../../components/actions/types';
 import { parseConfirmation } from '../../utils/confirmation';
-import { findSpokenChoice } from '../../utils/spokenChoice';
+import { findSpokenChoice } from '../../utils/speech/spokenChoice';
 
 /** Applies `transcript` to the action's open question. Returns null if it is not an answer. */
 export function applySpokenAnswer(

@@ -3,7 +3,7 @@ import type { ActionChoice, ActionController } from '../../components/actions/ty
 import type { Reply } from '../../hooks/useReply';
 import { i18n } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { getSpokenSentences } from '../../utils/speechText';
+import { getSpokenSentences } from '../../utils/speech/speechText';
 
 const REPLY_KEY = 'reply';
 

@@ -2,7 +2,7 @@ import { useEffect, type Dispatch } from 'react';
 
 import { useAdapters } from '../../../contexts/AdaptersProvider';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { APP_LANGUAGE_CODE } from '../../../utils/speechLanguage';
+import { APP_LANGUAGE_CODE } from '../../../utils/speech/speechLanguage';
 import type { TalkEvent, TalkState } from '../talkReducer';
 
 /** Plays the current sentence during the speaking phase only. */

@@ -1,6 +1,6 @@
-import { obtainPermission } from './permissions';
-import type { ContactsAdapter } from '../adapters/contacts';
-import { type ContactNumber, findContactNumbers } from '../utils/contactMatching';
+import type { ContactsAdapter } from '../../adapters/contacts';
+import { type ContactNumber, findContactNumbers } from '../../utils/contactMatching';
+import { obtainPermission } from '../permissions';
 
 export interface ContactLookupResult {
   access: 'none' | 'limited' | 'full';

@@ -1,7 +1,7 @@
-import { cancelAction, confirmAction } from './api/generated';
-import type { Cache } from './Cache';
-import { storeMessage } from './chat/messages';
-import type { Message } from '../types/api';
+import type { Message } from '../../types/api';
+import { cancelAction, confirmAction } from '../api/generated';
+import type { Cache } from '../Cache';
+import { storeMessage } from '../chat/messages';
 
 export async function submitConfirmation(
   cache: Cache,

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { UserStorage } from './storage/UserStorage';
+import type { UserStorage } from '../storage/UserStorage';
 
 /** The company whose servers receive audio when recognition is not on-device. */
 export const SPEECH_PROVIDER_NAME = Platform.OS === 'ios' ? 'Apple' : 'Google';

@@ -1,6 +1,6 @@
-import type { Adapters } from '../adapters';
-import { disableCalendarCopies } from './schedule/calendarCopies';
-import { clearNotifications } from './schedule/notifications';
+import { disableCalendarCopies } from './calendarCopies';
+import { clearNotifications } from './notifications';
+import type { Adapters } from '../../adapters';
 
 /** Removes the user's alerts and calendar copies. A failure must not block sign-out or deletion. */
 export async function clearDeviceSchedule(adapters: Adapters): Promise<void> {

@@ -1,4 +1,4 @@
-import { splitIntoWords } from './words';
+import { splitIntoWords } from '../words';
 
 const STOP_PHRASE = /^(?:ok |okay )?(?:please )?stop(?: listening| talking)?(?: now)?(?: please)?$/;
 

@@ -1,4 +1,4 @@
-import { splitIntoWords } from './words';
+import { splitIntoWords } from '../words';
 
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight'];
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth'];
