@@ -26,6 +26,12 @@ async function restartAndOpenHabitTracker(page) {
   await page.getByRole('button', { name: /^Habit Tracker, last edited/ }).click();
 }
 
+// Playwright's offline mode would also block the preview's bundle, which a phone has on disk.
+async function disconnectFromApi(page) {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+}
+
 test('acceptance check 1: First run', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Start a conversation' })).toBeVisible();
 
@@ -64,9 +70,7 @@ test('acceptance check 8: Improve and restore', async ({ page }) => {
 test('ticked boxes persist offline, across restarts', async ({ page }) => {
   await createHabitTracker(page);
   await page.getByRole('button', { name: 'Back' }).click();
-  // Playwright's offline mode would also block the preview's bundle, which a phone has on disk.
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await disconnectFromApi(page);
   await restartAndOpenHabitTracker(page);
   await addTickedHabit(page, 'Read');
   const checkbox = getMiniApp(page).getByRole('checkbox', { name: 'Read' });
@@ -76,6 +80,21 @@ test('ticked boxes persist offline, across restarts', async ({ page }) => {
 
   await restartAndOpenHabitTracker(page);
   await expect(checkbox).toBeChecked();
+});
+
+test('an app runs offline on a phone that never opened it', async ({ page, browser, email }) => {
+  await buildPreview(page, 'a habit tracker with daily checkboxes');
+  await addTickedHabit(page, 'Read');
+  await savePreview(page);
+  const otherPhone = await browser.newPage();
+  await signIn(otherPhone, email);
+  await otherPhone.waitForFunction(() => Object.keys(localStorage).join().includes('appData'));
+
+  await disconnectFromApi(otherPhone);
+  await restartAndOpenHabitTracker(otherPhone);
+
+  await expect(getMiniApp(otherPhone).getByRole('checkbox', { name: 'Read' })).toBeChecked();
+  await otherPhone.close();
 });
 
 test("a stale phone replaces another phone's data only by choice", async ({ page, email }) => {

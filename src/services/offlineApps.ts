@@ -3,6 +3,8 @@ import { queryOptions } from '@tanstack/react-query';
 import { getApp, getAppData } from './api/generated';
 import { createAppDataQuery, createAppQuery } from './apps';
 import type { Cache } from './Cache';
+import { appDataWriteOperation } from './outbox/appDataOperations';
+import type { Outbox } from './outbox/Outbox';
 import type { AppData, MiniApp } from '../types/api';
 
 // The list rows as they were at each app's last download. Comparing with them finds the outdated
@@ -10,8 +12,15 @@ import type { AppData, MiniApp } from '../types/api';
 const { queryKey: downloadedAppsKey } = queryOptions<MiniApp[]>({ queryKey: ['downloadedApps'] });
 
 /** Caches the current version and data of each of `apps`, and removes every other app. */
-export async function refreshOfflineApps(cache: Cache, apps: MiniApp[]): Promise<void> {
-  await removeUnlistedApps(cache, apps);
+export async function refreshOfflineApps(
+  cache: Cache,
+  outbox: Outbox,
+  apps: MiniApp[],
+): Promise<void> {
+  const appIds = apps.map(({ id }) => id);
+  await removeUnlistedApps(cache, appIds);
+  await removeUnlistedFailures(outbox, appIds);
+
   const downloadedApps = (await cache.readQuery(downloadedAppsKey)) ?? [];
 
   for (const app of apps) {
@@ -50,12 +59,18 @@ export async function downloadAppData(cache: Cache, appId: string): Promise<AppD
   return data;
 }
 
-async function removeUnlistedApps(cache: Cache, apps: MiniApp[]): Promise<void> {
-  const appIds = apps.map(({ id }) => id);
-
+async function removeUnlistedApps(cache: Cache, appIds: string[]): Promise<void> {
   await cache.updateQuery(downloadedAppsKey, (rows) =>
     rows?.filter(({ id }) => appIds.includes(id)),
   );
   await cache.removeUnlistedQueries('apps', appIds);
   await cache.removeUnlistedQueries('appData', appIds);
+}
+
+// Only App Runner can resolve a refused write, and a deleted app no longer opens there.
+async function removeUnlistedFailures(outbox: Outbox, appIds: string[]): Promise<void> {
+  const failedEntries = outbox
+    .getEntries(appDataWriteOperation)
+    .filter(({ payload, error }) => error && !appIds.includes(payload.appId));
+  await Promise.all(failedEntries.map(({ id }) => outbox.remove(id)));
 }

@@ -1,20 +1,23 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { useAppsPrefetch } from './useAppsPrefetch';
+import { useOfflineApps } from './useOfflineApps';
 import { createFakeApi } from '../../dev/api';
+import { createErrorResponse } from '../../dev/api/responses';
 import { buildApp } from '../../dev/testing/appBuilders';
 import { getSandboxProps, openSavedApp } from '../../dev/testing/miniApps';
 import { renderHookWithProviders } from '../../dev/testing/render';
 import { useUserStore } from '../contexts/UserStoreProvider';
+import { appDataWriteOperation } from '../services/outbox/appDataOperations';
 
 let api;
 let app;
 let phone;
 let cache;
+let outbox;
 
-function useCacheWithPrefetch() {
-  useAppsPrefetch();
-  return useUserStore().cache;
+function useStoreWithOfflineApps() {
+  useOfflineApps();
+  return useUserStore();
 }
 
 function waitForDataRevision(revision) {
@@ -28,8 +31,8 @@ beforeEach(async () => {
   api = createFakeApi();
   app = buildApp();
   api.rows.apps.push(app);
-  phone = await renderHookWithProviders(useCacheWithPrefetch, { api });
-  cache = phone.result.current;
+  phone = await renderHookWithProviders(useStoreWithOfflineApps, { api });
+  ({ cache, outbox } = phone.result.current);
   await waitForDataRevision(1);
 });
 
@@ -60,4 +63,15 @@ it('removes the rows of a deleted app', async () => {
 
   await waitFor(async () => expect(await cache.getStoredQueryKeys('appData')).toEqual([]));
   expect(await cache.getStoredQueryKeys('apps')).toEqual([['apps']]);
+});
+
+it('removes the refused writes of a deleted app', async () => {
+  api.intercept(`PUT /apps/${app.id}/data`, () => createErrorResponse(409, 'app_data_conflict'));
+  await outbox.enqueue(appDataWriteOperation, { appId: app.id, key: 'habits', value: '[]' });
+  await waitFor(() => expect(outbox.getAllEntries()[0].error).not.toBeNull());
+  api.rows.apps = [];
+
+  act(() => api.publishChange('apps'));
+
+  await waitFor(() => expect(outbox.getAllEntries()).toEqual([]));
 });
