@@ -5,9 +5,11 @@ import { BrightnessSlider } from './BrightnessSlider';
 import { CoverButtons } from './CoverButtons';
 import { useStyles } from './DeviceTile.styles';
 import { useConfirmedCommand } from './useConfirmedCommand';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { Device } from '../../types/api';
 import type { IconName } from '../../types/controls';
 import { formatDeviceName, formatDeviceState } from '../../utils/devices/deviceText';
+import { applyBrightness } from '../../utils/devices/pendingCommands';
 import { Card, IconCircle, Switch, Text } from '../shared';
 
 const DOMAIN_ICONS: Record<Device['domain'], IconName> = {
@@ -27,15 +29,15 @@ interface DeviceTileProps {
 
 export function DeviceTile({ device, disabled }: DeviceTileProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const requestCommand = useConfirmedCommand(device);
   const [draggedBrightness, setDraggedBrightness] = useState<number | null>(null);
 
   const name = formatDeviceName(device);
   // An unavailable device has no controls, since a switch in either position would misstate it.
   const isAvailable = device.state !== 'unavailable';
-  const displayedDevice = draggedBrightness
-    ? { ...device, state: 'on', brightness: draggedBrightness }
-    : device;
+  const displayedDevice =
+    draggedBrightness === null ? device : applyBrightness(device, draggedBrightness);
 
   function commitBrightness(brightness: number): void {
     setDraggedBrightness(null);
@@ -45,10 +47,12 @@ export function DeviceTile({ device, disabled }: DeviceTileProps): ReactElement 
   return (
     <Card isPadded={false} style={styles.tile}>
       <View style={styles.row}>
-        <IconCircle
-          icon={device.isEntrance ? 'home' : DOMAIN_ICONS[device.domain]}
-          tone={ACTIVE_STATES.includes(displayedDevice.state) ? 'accent' : 'neutral'}
-        />
+        {!isNarrow && (
+          <IconCircle
+            icon={device.isEntrance ? 'home' : DOMAIN_ICONS[device.domain]}
+            tone={ACTIVE_STATES.includes(displayedDevice.state) ? 'accent' : 'neutral'}
+          />
+        )}
         <View accessible style={styles.text}>
           <Text weight="medium">{device.name}</Text>
           <Text variant="bodySmall" color={isAvailable ? 'textSecondary' : 'warning'}>

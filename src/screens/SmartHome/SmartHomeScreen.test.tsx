@@ -219,6 +219,28 @@ describe('connection', () => {
     });
   });
 
+  it('asks before Cancel discards a typed token', async () => {
+    const api = createLinkedApi([LIGHT], 'unauthorized');
+    await renderWithProviders(<SmartHomeScreen />, { api });
+    await pressButton('Enter token');
+    fireEvent.changeText(screen.getByLabelText('Access token'), 'new-token');
+
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Access token')).toHaveDisplayValue('new-token');
+  });
+
+  it('closes an unchanged form without a question', async () => {
+    const api = createLinkedApi([LIGHT], 'unauthorized');
+    await renderWithProviders(<SmartHomeScreen />, { api });
+    await pressButton('Enter token');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('Kitchen light')).toBeOnTheScreen();
+  });
+
   it('returns to the form after Unlink is confirmed', async () => {
     const { api } = await renderDevices();
 

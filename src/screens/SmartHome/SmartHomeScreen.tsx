@@ -1,14 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceOverview } from './DeviceOverview';
 import { DeviceSkeleton } from './DeviceSkeleton';
 import { useHubMenu } from './hooks/useHubMenu';
+import { useLinkEditing } from './hooks/useLinkEditing';
 import { HubLinkForm } from './HubLinkForm';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { ErrorState, Screen, TabHeader } from '../../components/shared';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useHomeLink } from '../../hooks/useHomeLink';
 import { getErrorMessage } from '../../i18n/errorMessage';
 
@@ -16,19 +15,11 @@ export function SmartHomeScreen(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { data, error, refetch } = useHomeLink();
   const link = data?.link;
-
-  // Saving gives the link a new id, which also closes the form.
-  const [editedLinkId, setEditedLinkId] = useState<string>();
-  const startEditing = (): void => setEditedLinkId(link?.id);
-  const stopEditing = (): void => setEditedLinkId(undefined);
-  const isEditing = editedLinkId !== undefined && editedLinkId === link?.id;
-
+  const { isEditing, startEditing, markChanged, cancelEditing } = useLinkEditing(link?.id);
   const showHubMenu = useHubMenu(startEditing);
-  const isFocused = useIsFocused();
-  useAndroidBack(stopEditing, isFocused && isEditing);
 
   const headerAction = isEditing
-    ? ({ icon: 'x', label: t('common:cancel'), onPress: stopEditing } as const)
+    ? ({ icon: 'x', label: t('common:cancel'), onPress: cancelEditing } as const)
     : ({ icon: 'more-horizontal', label: t('options.label'), onPress: showHubMenu } as const);
 
   function renderContent(): ReactElement {
@@ -40,7 +31,7 @@ export function SmartHomeScreen(): ReactElement {
       );
     }
     if (link === null || isEditing) {
-      return <HubLinkForm key={link?.id} currentAddress={link?.baseUrl} />;
+      return <HubLinkForm key={link?.id} currentAddress={link?.baseUrl} onChange={markChanged} />;
     }
     return <DeviceOverview linkStatus={link.status} onEnterToken={startEditing} />;
   }

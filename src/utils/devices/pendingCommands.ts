@@ -3,9 +3,13 @@ import type { DeviceCommand } from '../../types/devices';
 
 const EXPECTED_STATES = { turn_on: 'on', turn_off: 'off', open: 'opening', close: 'closing' };
 
+export function applyBrightness(device: Device, brightness: number | null): Device {
+  return { ...device, state: brightness ? 'on' : 'off', brightness };
+}
+
 function applyCommand(device: Device, { command, brightness = null }: DeviceCommand): Device {
   return command === 'set_brightness'
-    ? { ...device, state: brightness ? 'on' : 'off', brightness }
+    ? applyBrightness(device, brightness)
     : { ...device, state: EXPECTED_STATES[command] };
 }
 

@@ -36,7 +36,7 @@ function convertToFormErrors(error: Error): FormErrors {
   return { form: getErrorMessage(error) };
 }
 
-export function useHubLinkForm(initialAddress = ''): HubLinkFormState {
+export function useHubLinkForm(initialAddress: string, onChange: () => void): HubLinkFormState {
   const linkHub = useLinkHub();
   const [values, setValues] = useState({ baseUrl: initialAddress, token: '' });
   const [errors, setErrors] = useState<FormErrors>({});
@@ -44,6 +44,7 @@ export function useHubLinkForm(initialAddress = ''): HubLinkFormState {
   function setValue(fieldName: FieldName, value: string): void {
     setValues((previousValues) => ({ ...previousValues, [fieldName]: value }));
     setErrors((previousErrors) => ({ ...previousErrors, [fieldName]: undefined }));
+    onChange();
   }
 
   function submitForm(): void {
