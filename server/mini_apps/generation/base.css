@@ -224,7 +224,7 @@ dialog {
   color: #ffffff;
 }
 .figure {
-  font-size: 2.25rem;
+  font-size: min(2.25rem, 14vw);
   font-weight: 600;
   font-variant-numeric: tabular-nums;
   line-height: 1.15;

@@ -4,16 +4,25 @@
     <title>Budget Tracker</title>
     <style>
       .total {
+        flex: 1 1 6rem;
         padding: 10px 14px;
         border-radius: 12px;
         background: var(--inset);
+      }
+      #form input {
+        flex: 1 1 6rem;
       }
       .amount {
         white-space: nowrap;
         font-variant-numeric: tabular-nums;
       }
       #entries .row {
+        flex-wrap: wrap;
+        justify-content: space-between;
         gap: 4px;
+      }
+      #entries .grow {
+        flex-basis: 6rem;
       }
       #breakdown progress {
         margin-top: 4px;
@@ -27,12 +36,12 @@
           <h1 class="muted">Balance</h1>
           <p class="figure" id="balance"></p>
         </div>
-        <div class="row">
-          <div class="total grow">
+        <div class="wrap">
+          <div class="total">
             <p class="muted">Money in</p>
             <strong id="income"></strong>
           </div>
-          <div class="total grow">
+          <div class="total">
             <p class="muted">Money out</p>
             <strong id="spending"></strong>
           </div>
@@ -40,7 +49,7 @@
       </section>
       <form class="card stack" id="form">
         <div class="wrap" id="categories" role="group" aria-label="Category"></div>
-        <div class="row">
+        <div class="wrap">
           <input
             id="amount"
             aria-label="Amount"
@@ -108,7 +117,6 @@
         chip.type = 'button';
         chip.className = 'chip';
         chip.textContent = category;
-        chip.ariaPressed = category === selectedCategory;
         chip.onclick = () => {
           selectedCategory = category;
           renderPage();
@@ -133,7 +141,7 @@
           month: 'short',
         });
         row.querySelector('.title').textContent = title;
-        row.querySelector('.muted').textContent = `${entry.category} · ${day}`;
+        row.querySelector('.muted').textContent = entry.note ? `${entry.category} · ${day}` : day;
         row.querySelector('.amount').textContent =
           (isIncome(entry) ? '+' : '−') + formatCents(entry.cents);
         row.querySelector('.amount').classList.toggle('success', isIncome(entry));
@@ -160,7 +168,9 @@
         getElement('balance').textContent = formatCents(incomeCents - spendingCents);
         getElement('income').textContent = formatCents(incomeCents);
         getElement('spending').textContent = formatCents(spendingCents);
-        getElement('categories').replaceChildren(...CATEGORIES.map(renderChip));
+        for (const chip of getElement('categories').children) {
+          chip.ariaPressed = chip.textContent === selectedCategory;
+        }
         getElement('add').textContent =
           selectedCategory === 'Income' ? 'Add income' : 'Add expense';
         getElement('empty').hidden = entries.length > 0;
@@ -186,6 +196,7 @@
         ]);
         event.target.reset();
       };
+      getElement('categories').append(...CATEGORIES.map(renderChip));
       renderPage();
     </script>
   </body>

@@ -3,6 +3,9 @@
   <head>
     <title>Habit Tracker</title>
     <style>
+      #name {
+        flex: 1 1 7rem;
+      }
       .habit label {
         min-height: 48px;
         font-weight: 600;
@@ -19,7 +22,7 @@
       .week button {
         min-width: 0;
         padding: 4px 0;
-        font-size: 0.75rem;
+        font-size: min(0.75rem, 5vw);
         font-weight: 500;
       }
       .week button::after {
@@ -28,7 +31,7 @@
         height: 10px;
         margin: 4px 4px 0;
         border-radius: 5px;
-        background: var(--inset);
+        background: var(--border);
       }
       .week button[aria-pressed='true']::after {
         background: var(--accent);
@@ -46,9 +49,8 @@
         <h1 id="summary"></h1>
         <progress id="progress" aria-labelledby="summary"></progress>
       </section>
-      <form class="card row" id="form">
+      <form class="card wrap" id="form">
         <input
-          class="grow"
           id="name"
           aria-label="New habit"
           placeholder="New habit"
@@ -103,7 +105,11 @@
       function saveHabits(nextHabits) {
         appData.set('habits', nextHabits);
         habits = nextHabits;
+
+        // Rendering replaces the cards, which would send a screen reader back to the top.
+        const focusedId = document.activeElement.id;
         renderPage();
+        getElement(focusedId)?.focus({ preventScroll: true });
       }
 
       function toggleDay(habit, daysAgo) {
@@ -117,6 +123,7 @@
       function renderDay(habit, daysAgo) {
         const date = getPastDate(daysAgo);
         const button = document.createElement('button');
+        button.id = `day-${habits.indexOf(habit)}-${daysAgo}`;
         button.className = 'ghost';
         button.textContent = date.toLocaleDateString(undefined, { weekday: 'short' });
         button.ariaLabel = `${habit.name}, ${date.toLocaleDateString(undefined, { weekday: 'long' })}`;
@@ -137,6 +144,7 @@
           .append(...[6, 5, 4, 3, 2, 1, 0].map((daysAgo) => renderDay(habit, daysAgo)));
 
         const checkbox = card.querySelector('input');
+        checkbox.id = `today-${habits.indexOf(habit)}`;
         checkbox.checked = isDone(habit, 0);
         checkbox.onchange = () => toggleDay(habit, 0);
 

@@ -26,7 +26,7 @@
         text-align: center;
       }
       #score {
-        font-size: 4rem;
+        font-size: min(4rem, 25vw);
       }
     </style>
   </head>
