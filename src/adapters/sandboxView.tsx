@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
 export interface SandboxViewProps {
   /** The result of `buildSandboxDocument`. A different value reloads the mini app. */
@@ -18,6 +18,9 @@ const SANDBOX_URL_PATTERN = /^about:(blank|srcdoc(#.*)?)$/;
 // The library passes a URL that fails originWhitelist to Linking.openURL without asking
 // onShouldStartLoadWithRequest, so a narrower list would open external links.
 const ALL_ORIGINS = ['*'];
+
+// The library warns whenever this prop's identity changes.
+const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 
 export function NativeSandboxView({
   html,
@@ -40,7 +43,7 @@ export function NativeSandboxView({
       mediaCapturePermissionGrantType="deny"
       allowFileAccess={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       geolocationEnabled={false}
       bounces={false}
       overScrollMode="never"

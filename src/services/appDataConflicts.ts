@@ -1,23 +1,21 @@
 import type { Cache } from './Cache';
 import { downloadAppData } from './offlineApps';
-import { appDataWriteOperation } from './outbox/appDataOperations';
+import { appDataWriteOperation, isConflict } from './outbox/appDataOperations';
 import type { Outbox } from './outbox/Outbox';
 import type { OutboxEntry } from './outbox/types';
 import type { AppDataWrite } from '../types/appData';
-
-export function isConflict({ error }: OutboxEntry): boolean {
-  return error?.code === 'app_data_conflict';
-}
 
 /** Sends the conflicting writes again, on top of the server's current revisions. */
 export async function keepLocalCopy(cache: Cache, outbox: Outbox, appId: string): Promise<void> {
   const { entries } = await downloadAppData(cache, appId);
 
-  for (const conflict of getConflicts(outbox, appId)) {
-    const baseRevision = entries.find(({ key }) => key === conflict.payload.key)?.revision ?? 0;
-    await outbox.replacePayload(conflict, { ...conflict.payload, baseRevision });
-    await outbox.retry(conflict.id);
-  }
+  await Promise.all(
+    getConflicts(outbox, appId).map(async (conflict) => {
+      const baseRevision = entries.find(({ key }) => key === conflict.payload.key)?.revision ?? 0;
+      await outbox.replacePayload(conflict, { ...conflict.payload, baseRevision });
+      await outbox.retry(conflict.id);
+    }),
+  );
 }
 
 /** Caches the server's values, then drops the conflicting writes. */

@@ -8,8 +8,9 @@ import type { AppDataWrite } from '../types/appData';
  */
 interface AppDataSnapshot {
   values: StoredValues;
-  revisionsByKey: ReadonlyMap<string, number>;
-  latestRevision: number;
+  cachedRevisionsByKey: ReadonlyMap<string, number>;
+  /** Differs from the cached revision only where an unsent write has an older base. */
+  baseRevisionsByKey: ReadonlyMap<string, number>;
   writerId: string;
 }
 
@@ -18,21 +19,35 @@ export function createSnapshot(
   unsentWrites: AppDataWrite[],
   newWriterId: string,
 ): AppDataSnapshot {
+  const cachedRevisionsByKey = new Map(entries.map(({ key, revision }) => [key, revision]));
+
   return {
     values: applyWrites(new Map(entries.map(({ key, value }) => [key, value])), unsentWrites),
-    revisionsByKey: new Map([
-      ...entries.map(({ key, revision }) => [key, revision] as const),
+    cachedRevisionsByKey,
+    baseRevisionsByKey: new Map([
+      ...cachedRevisionsByKey,
       ...unsentWrites.map(({ key, baseRevision }) => [key, baseRevision] as const),
     ]),
-    latestRevision: Math.max(0, ...entries.map(({ revision }) => revision)),
     // Under a new id, this run would conflict with the unsent writes once the server accepts them.
     writerId: unsentWrites.at(-1)?.writerId ?? newWriterId,
   };
 }
 
-export function isSnapshotOutdated(snapshot: AppDataSnapshot, { entries }: AppData): boolean {
-  return entries.some(
-    ({ revision, writerId }) =>
-      revision > snapshot.latestRevision && writerId !== snapshot.writerId,
+/** True when another writer has changed or removed a key. `writtenKeys` are this run's own. */
+export function isSnapshotOutdated(
+  { values, cachedRevisionsByKey, writerId }: AppDataSnapshot,
+  { entries }: AppData,
+  writtenKeys: readonly string[],
+): boolean {
+  const hasChangedKey = entries.some(
+    (entry) =>
+      entry.writerId !== writerId && entry.revision !== cachedRevisionsByKey.get(entry.key),
   );
+
+  const knownKeys = new Set([...entries.map(({ key }) => key), ...writtenKeys]);
+  const hasRemovedKey = [...values.keys()].some(
+    (key) => cachedRevisionsByKey.has(key) && !knownKeys.has(key),
+  );
+
+  return hasChangedKey || hasRemovedKey;
 }

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TILE_SIZE, useStyles } from './AppCard.styles';
+import { useUnsentAppData } from '../../hooks/useAppDataWrites';
 import { useRegionalSettings } from '../../hooks/useRegionalSettings';
 import { radius, tileColors } from '../../theme';
 import type { MiniApp } from '../../types/api';
 import { formatDate } from '../../utils/dateFormat';
-import { Skeleton, SpringPressable, Text } from '../shared';
+import { Badge, Skeleton, SpringPressable, Text } from '../shared';
 
 interface AppCardProps {
   app: MiniApp;
@@ -27,10 +28,14 @@ export function AppCard({ app, onPress, onLongPress }: AppCardProps): ReactEleme
   const { t } = useTranslation('apps');
   const styles = useStyles();
   const date = formatDate(app.updatedAt, useRegionalSettings());
+  const hasFailedWrite = useUnsentAppData(app.id).some(({ error }) => error !== null);
 
   return (
     <SpringPressable
-      aria-label={t('list.cardLabel', { name: app.name, date })}
+      aria-label={t(hasFailedWrite ? 'list.failedCardLabel' : 'list.cardLabel', {
+        name: app.name,
+        date,
+      })}
       longPressLabel={t('list.options')}
       onPress={onPress}
       onLongPress={onLongPress}
@@ -49,6 +54,7 @@ export function AppCard({ app, onPress, onLongPress }: AppCardProps): ReactEleme
           {date}
         </Text>
       </View>
+      {hasFailedWrite && <Badge label={t('list.failedWrite')} icon="alert-circle" tone="warning" />}
     </SpringPressable>
   );
 }

@@ -48,6 +48,11 @@ export function useSandbox({ appHtml, title, initialValues, onWrite }: SandboxOp
       return;
     }
 
+    const previousLength = valuesRef.current.get(write.key)?.length ?? 0;
+    if (failure?.type === 'quotaExceeded' && (write.value?.length ?? 0) < previousLength) {
+      setFailure(null);
+    }
+
     valuesRef.current = values;
     onWrite(write, values);
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
@@ -119,6 +119,31 @@ it('runs the saved app with what was entered in the preview', async () => {
 
   await screen.findByText('Version 1');
   expect(getSandboxProps().html).toContain('Monstera');
+});
+
+it('keeps what was entered after a Save whose response was lost', async () => {
+  const api = await openBuild({ status: 'done' });
+  api.intercept('POST /apps', async (forward) => {
+    await forward();
+    return createErrorResponse(504, 'server_error');
+  });
+  await pressButton('Save');
+  await screen.findByRole('alert');
+
+  await postSandboxMessage({ type: 'write', key: 'plants', value: '["Fern"]' });
+  act(() => api.publishChange('builds'));
+
+  await screen.findByText('Version 1');
+  await waitFor(() => expect(api.rows.apps[0].entries).toMatchObject([{ value: '["Fern"]' }]));
+});
+
+it('returns to the description when the server no longer has the build', async () => {
+  const api = await openBuild({ status: 'generating' });
+  await screen.findByText('Building your app');
+
+  api.rows.builds = [];
+
+  expect(await screen.findByDisplayValue('A list of my plants')).toBeOnTheScreen();
 });
 
 it('keeps the preview running when Save is refused', async () => {

@@ -1,15 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DescriptionStep } from './DescriptionStep';
+import { useRunnerRedirect } from './hooks/useRunnerRedirect';
 import { PreviewStep } from './PreviewStep';
 import { ProgressStep } from './ProgressStep';
 import { BarHeader, ErrorState, Screen, SkeletonRows } from '../../components/shared';
 import { getErrorMessage } from '../../i18n/errorMessage';
+import { hasErrorCode } from '../../services/api/ApiError';
 import { createBuildQuery } from '../../services/builds';
-import type { AppNavigation, AppStackScreenProps } from '../../types/navigation';
+import type { AppStackScreenProps } from '../../types/navigation';
 import { isBuildRunning } from '../../utils/buildStages';
 
 export function AppBuilderScreen({ route }: AppStackScreenProps<'AppBuilder'>): ReactElement {
@@ -20,17 +21,14 @@ export function AppBuilderScreen({ route }: AppStackScreenProps<'AppBuilder'>): 
 
 function BuildSteps({ buildId }: { buildId: string }): ReactElement {
   const { t } = useTranslation('apps');
-  const navigation = useNavigation<AppNavigation>();
   const { data: build, error, refetch } = useQuery(createBuildQuery(buildId));
-  const [scriptError, setScriptError] = useState<string>();
   const savedAppId = build?.appId;
+  const { setScriptError, deferWrite } = useRunnerRedirect(savedAppId);
 
-  useEffect(() => {
-    if (savedAppId) {
-      navigation.replace('AppRunner', { appId: savedAppId, scriptError });
-    }
-  }, [navigation, savedAppId, scriptError]);
-
+  // The server deletes old builds, whose cached status would otherwise stay on screen.
+  if (hasErrorCode(error, 'not_found')) {
+    return <DescriptionStep previousBuild={build} />;
+  }
   if (!build || savedAppId) {
     return (
       <Screen>
@@ -47,7 +45,7 @@ function BuildSteps({ buildId }: { buildId: string }): ReactElement {
     return <ProgressStep build={build} />;
   }
   if (build.status === 'done') {
-    return <PreviewStep build={build} onFixError={setScriptError} />;
+    return <PreviewStep build={build} onFixError={setScriptError} onWriteAfterSave={deferWrite} />;
   }
   return <DescriptionStep previousBuild={build} />;
 }

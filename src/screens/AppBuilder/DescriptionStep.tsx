@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useStyles } from './AppBuilder.styles';
 import { useDescriptionForm } from './hooks/useDescriptionForm';
@@ -30,10 +31,12 @@ export function DescriptionStep({ previousBuild }: DescriptionStepProps): ReactE
   const { t } = useTranslation(['apps', 'common']);
   const styles = useStyles();
   const form = useDescriptionForm(previousBuild);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
+  // The footer moves above the keyboard, where its banner would cover the description.
   const footer = (
     <>
-      {form.failureMessage ? <Banner message={form.failureMessage} /> : null}
+      {form.failureMessage && !isKeyboardVisible ? <Banner message={form.failureMessage} /> : null}
       <Button
         label={form.failureMessage ? t('common:retry') : t('builder.submit')}
         isLoading={form.isSubmitting}

@@ -5,14 +5,15 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useStyles } from './AppBuilder.styles';
 import { useSaveApp } from './hooks/useSaveApp';
+import { StartOverButton } from './StartOverButton';
 import { AppSandbox } from '../../components/apps/AppSandbox';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { Banner, BarHeader, Button, Screen, Text } from '../../components/shared';
-import { useOverlays } from '../../contexts/OverlayContext';
-import { useCancelBuild } from '../../hooks/useBuilds';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import type { BuildDetail } from '../../types/api';
-import type { StoredValues } from '../../utils/sandbox/storedValues';
+import type { StoredValues, ValueWrite } from '../../utils/sandbox/storedValues';
 
 const NO_VALUES: StoredValues = new Map();
 
@@ -20,15 +21,29 @@ interface PreviewStepProps {
   build: BuildDetail;
   /** Only a saved app can be improved, so "Fix it" calls this and then saves. */
   onFixError: (errorMessage: string) => void;
+  /** Also called after a failed Save, since the server may have saved and lost its response. */
+  onWriteAfterSave: (write: ValueWrite) => void;
 }
 
-export function PreviewStep({ build, onFixError }: PreviewStepProps): ReactElement {
+export function PreviewStep({
+  build,
+  onFixError,
+  onWriteAfterSave,
+}: PreviewStepProps): ReactElement {
   const { t } = useTranslation(['apps', 'common']);
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const { mutate: saveApp, error, isPending } = useSaveApp(build);
+  const { mutate: saveApp, error, isIdle, isPending } = useSaveApp(build);
   const [values, setValues] = useState(NO_VALUES);
   useUnsavedChangesGuard(values.size > 0);
+
+  function handleWrite(write: ValueWrite, nextValues: StoredValues): void {
+    setValues(nextValues);
+    if (!isIdle) {
+      onWriteAfterSave(write);
+    }
+  }
 
   function saveAndFix(errorMessage: string): void {
     onFixError(errorMessage);
@@ -37,12 +52,17 @@ export function PreviewStep({ build, onFixError }: PreviewStepProps): ReactEleme
 
   return (
     <Screen edges={['top', 'bottom']} avoidsKeyboard>
-      <BarHeader title={build.name} leading="close" />
+      <BarHeader
+        title={build.name}
+        leading="close"
+        trailing={isNarrow && <StartOverButton buildId={build.id} isIconOnly />}
+      />
+      <OfflineBanner />
       <AppSandbox
         appHtml={build.html}
         title={build.name}
         initialValues={NO_VALUES}
-        onWrite={(_write, nextValues) => setValues(nextValues)}
+        onWrite={handleWrite}
         onFixError={saveAndFix}
       />
       {!isKeyboardVisible && (
@@ -52,7 +72,7 @@ export function PreviewStep({ build, onFixError }: PreviewStepProps): ReactEleme
             {t('builder.previewMessage')}
           </Text>
           <View style={styles.previewButtons}>
-            <StartOverButton buildId={build.id} />
+            {!isNarrow && <StartOverButton buildId={build.id} />}
             <Button
               label={t('common:save')}
               isLoading={isPending}
@@ -63,34 +83,5 @@ export function PreviewStep({ build, onFixError }: PreviewStepProps): ReactEleme
         </View>
       )}
     </Screen>
-  );
-}
-
-function StartOverButton({ buildId }: { buildId: string }): ReactElement {
-  const { t } = useTranslation('apps');
-  const styles = useStyles();
-  const { requestConfirmation } = useOverlays();
-  const { mutate: cancelBuild, isPending } = useCancelBuild();
-
-  async function confirmStartOver(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('builder.startOverTitle'),
-      message: t('builder.startOverMessage'),
-      confirmLabel: t('builder.startOver'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      cancelBuild(buildId);
-    }
-  }
-
-  return (
-    <Button
-      variant="secondary"
-      label={t('builder.startOver')}
-      isLoading={isPending}
-      onPress={() => void confirmStartOver()}
-      style={styles.previewButton}
-    />
   );
 }

@@ -14,5 +14,6 @@ export const useStyles = createUseStyles(({ colors }) => ({
   notice: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
   skeleton: { gap: spacing.md, padding: spacing.lg },
   version: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedVersion: { alignItems: 'flex-start', gap: spacing.sm },
   versionLabels: { flex: 1 },
 }));

@@ -66,6 +66,16 @@ it('sends the text of a script error with "Fix it"', async () => {
   expect(api.rows.builds[0].prompt).toBe('Fix this error: total is not defined');
 });
 
+it('leaves without a question after "Fix it" was dismissed', async () => {
+  await postSandboxMessage({ type: 'scriptError', message: 'total is not defined' });
+  await pressButton('Fix it');
+  await pressButton('Dismiss');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Build an app' })).toBeOnTheScreen();
+});
+
 it('runs a restored version', async () => {
   addDarkVersion();
 

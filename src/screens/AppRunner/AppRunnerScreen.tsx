@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useStyles } from './AppRunner.styles';
 import { LoadedApp } from './LoadedApp';
@@ -20,7 +21,7 @@ import { radius } from '../../theme';
 import type { AppStackScreenProps } from '../../types/navigation';
 
 export function AppRunnerScreen({ route }: AppStackScreenProps<'AppRunner'>): ReactElement {
-  const { t } = useTranslation('apps');
+  const styles = useStyles();
   const { appId, scriptError } = route.params;
   const appResult = useQuery(createAppQuery(appId));
   const dataResult = useQuery(createAppDataQuery(appId));
@@ -42,8 +43,10 @@ export function AppRunnerScreen({ route }: AppStackScreenProps<'AppRunner'>): Re
         />
       ) : (
         <>
-          <BarHeader title={appResult.data?.name ?? t('list.title')} />
-          <UnavailableApp error={error} onRetry={refetchApp} />
+          <BarHeader title={appResult.data?.name} />
+          <View style={styles.body}>
+            <UnavailableApp error={error} onRetry={refetchApp} />
+          </View>
         </>
       )}
     </Screen>

@@ -6,6 +6,7 @@ import { BuildProgress } from '../../components/apps/BuildProgress';
 import { Banner, Button, Sheet, Text, TextField } from '../../components/shared';
 import { MAX_PROMPT_LENGTH } from '../../config/miniAppLimits';
 import { useCancelBuild } from '../../hooks/useBuilds';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { isBuildRunning } from '../../utils/buildStages';
 
 interface ImproveSheetProps {
@@ -15,6 +16,7 @@ interface ImproveSheetProps {
 export function ImproveSheet({ improvement }: ImproveSheetProps): ReactElement {
   const { t } = useTranslation('apps');
   const { mutate: cancelBuild, isPending: isCancelling } = useCancelBuild();
+  const isOnline = useIsOnline();
   const { build, isSheetOpen, closeSheet } = improvement;
 
   return (
@@ -24,6 +26,7 @@ export function ImproveSheet({ improvement }: ImproveSheetProps): ReactElement {
       label={t('improve.title')}
       title={t('improve.title')}
     >
+      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('improve.offline')} />}
       {build && isBuildRunning(build) ? (
         <>
           <Text color="textSecondary" numberOfLines={3}>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStyles } from './AppRunner.styles';
 import { BarHeader, Button, IconButton, Text } from '../../components/shared';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MiniAppDetail } from '../../types/api';
 
 // Below this width, at the default text size, a labelled button would cut off the app's name.
@@ -23,14 +25,15 @@ export function RunnerToolbar({
 }: RunnerToolbarProps): ReactElement {
   const { t } = useTranslation('apps');
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isOnline = useIsOnline();
+  const hasRoomForLabel = !useIsNarrowLayout(MIN_WIDTH_FOR_LABEL);
   const versionLabel = t('runner.version', { number: app.versionNumber });
   useAnnouncement(versionLabel);
 
   const improveProps = { icon: 'edit-3', label: t('improve.open'), onPress: onImprove } as const;
   const buttons = (
     <View style={styles.toolbarButtons}>
-      {width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
+      {hasRoomForLabel ? (
         <Button {...improveProps} variant="text" size="small" />
       ) : (
         <IconButton {...improveProps} variant="tinted" />
@@ -45,8 +48,8 @@ export function RunnerToolbar({
         <Text role="heading" weight="semiBold" numberOfLines={1}>
           {app.name}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {versionLabel}
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {isOnline ? versionLabel : t('runner.offline', { version: versionLabel })}
         </Text>
       </View>
     </BarHeader>

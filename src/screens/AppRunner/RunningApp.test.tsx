@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
-import { buildApp } from '../../../dev/testing/appBuilders';
+import { buildApp, buildVersion } from '../../../dev/testing/appBuilders';
 import { pressButton } from '../../../dev/testing/chat';
 import { getSandboxProps, openSavedApp, postSandboxMessage } from '../../../dev/testing/miniApps';
 import { MAX_DATA_BYTE_COUNT } from '../../config/miniAppLimits';
@@ -45,7 +45,7 @@ async function causeConflict() {
     createErrorResponse(409, 'app_data_conflict'),
   );
   await writeHabit('Running');
-  await screen.findByText('Which copy do you want to keep?');
+  await screen.findByText('Which copy should stay?');
   restoreRoute();
 }
 
@@ -84,6 +84,16 @@ it('refuses a write over the quota visibly', async () => {
 
   expect(await screen.findByText(/This app is full/)).toBeOnTheScreen();
   expect(getSentWrites()).toEqual([]);
+});
+
+it('removes the quota banner once the user makes room', async () => {
+  await postSandboxMessage({ type: 'quotaExceeded' });
+  await screen.findByText(/This app is full/);
+
+  await writeHabit('Run');
+
+  await waitForStoredHabit('Run');
+  expect(screen.queryByText(/This app is full/)).toBeNull();
 });
 
 it('restarts with the current data after the system ends the web process', async () => {
@@ -132,4 +142,38 @@ it("restarts with the server's data when the user keeps the other phone's copy",
 
   await waitFor(() => expect(getSandboxProps().html).toContain('Swimming'));
   expect(getSentWrites()).toHaveLength(1);
+});
+
+it("sends what was entered during a conflict when the user keeps this phone's copy", async () => {
+  await causeConflict();
+  await pressButton('Dismiss');
+  await writeHabit('Cycling');
+
+  await pressButton('Choose');
+  await pressButton("Keep this phone's");
+
+  await waitForStoredHabit('Cycling');
+  expect(getSentWrites()).toMatchObject([{ baseRevision: 1 }, { baseRevision: 2 }]);
+});
+
+it('starts a new version with a write that is still in flight', async () => {
+  api.intercept(`PUT /apps/${app.id}/data`, () => new Promise(() => undefined));
+  await writeHabit('Running');
+  const version = buildVersion({ number: 2 });
+  app.versions.unshift(version);
+  app.currentVersionId = version.id;
+
+  act(() => api.publishChange('apps', app.id));
+
+  await screen.findByText('Version 2');
+  expect(getSandboxProps().html).toContain('Running');
+});
+
+it('marks the app in My Apps while a conflict is open', async () => {
+  await causeConflict();
+  await pressButton('Dismiss');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Needs a look')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { useAppDataSync } from './hooks/useAppDataSync';
 import { AppSandbox } from '../../components/apps/AppSandbox';
 import { FailedEntryNotice } from '../../components/offline/FailedEntryNotice';
 import { Banner } from '../../components/shared';
-import { isConflict } from '../../services/appDataConflicts';
+import { isConflict } from '../../services/outbox/appDataOperations';
 import type { AppData, MiniAppDetail } from '../../types/api';
 
 interface RunningAppProps {

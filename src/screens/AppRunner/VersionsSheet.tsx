@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components/shared';
 import { useUserStore } from '../../contexts/UserStoreProvider';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useRegionalSettings } from '../../hooks/useRegionalSettings';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { restoreAppVersion } from '../../services/api/generated';
@@ -77,6 +78,7 @@ function VersionRow({ app, version, onRestored }: VersionRowProps): ReactElement
   const { t } = useTranslation('apps');
   const styles = useStyles();
   const settings = useRegionalSettings();
+  const isNarrow = useIsNarrowLayout();
   const { cache } = useUserStore();
   const { number, instruction, createdAt } = version;
 
@@ -87,8 +89,8 @@ function VersionRow({ app, version, onRestored }: VersionRowProps): ReactElement
 
   return (
     <>
-      <View style={styles.version}>
-        <View accessible style={styles.versionLabels}>
+      <View style={isNarrow ? styles.stackedVersion : styles.version}>
+        <View accessible style={!isNarrow && styles.versionLabels}>
           <Text weight="semiBold">{t('runner.version', { number })}</Text>
           <Text variant="bodySmall" numberOfLines={3}>
             {instruction}

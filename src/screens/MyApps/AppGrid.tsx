@@ -8,8 +8,9 @@ import { useAppMenu } from './hooks/useAppMenu';
 import { useStyles } from './MyApps.styles';
 import { AppCard, AppCardSkeleton } from '../../components/apps/AppCard';
 import { OpenBuildList } from '../../components/apps/OpenBuildList';
-import { EmptyState, ErrorState, FadeIn, SkeletonGroup } from '../../components/shared';
+import { EmptyState, ErrorState, FadeIn, SkeletonGroup, Text } from '../../components/shared';
 import { useOpenBuilds } from '../../hooks/useBuilds';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { appsQuery } from '../../services/apps';
@@ -21,6 +22,7 @@ export function AppGrid(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const paddingBottom = useTabBarClearance();
+  const columnCount = useIsNarrowLayout() ? 1 : 2;
   const showAppMenu = useAppMenu();
   const { data: apps, error, refetch } = useQuery(appsQuery);
   const builds = useOpenBuilds().filter(({ kind }) => kind === 'create');
@@ -43,7 +45,7 @@ export function AppGrid(): ReactElement {
   }
 
   const buildList = (
-    <FadeIn style={styles.builds}>
+    <FadeIn style={styles.fullRow}>
       <OpenBuildList
         builds={builds}
         onOpen={(buildId) => navigation.navigate('AppBuilder', { buildId })}
@@ -53,13 +55,16 @@ export function AppGrid(): ReactElement {
 
   return (
     <FlatList
+      // FlatList throws when numColumns changes without a remount.
+      key={columnCount}
       data={apps}
-      numColumns={2}
+      numColumns={columnCount}
       keyExtractor={({ id }) => id}
       contentContainerStyle={[styles.grid, { paddingBottom }]}
       ListHeaderComponent={builds.length > 0 ? buildList : null}
+      ListFooterComponent={apps.length > 0 ? OptionsHint : null}
       renderItem={({ item: app }) => (
-        <FadeIn style={styles.cell}>
+        <FadeIn style={columnCount === 2 ? styles.halfRow : styles.fullRow}>
           <AppCard
             app={app}
             onPress={() => navigation.navigate('AppRunner', { appId: app.id })}
@@ -71,13 +76,24 @@ export function AppGrid(): ReactElement {
   );
 }
 
+function OptionsHint(): ReactElement {
+  const { t } = useTranslation('apps');
+  const styles = useStyles();
+
+  return (
+    <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
+      {t('list.optionsHint')}
+    </Text>
+  );
+}
+
 function AppGridSkeleton(): ReactElement {
   const styles = useStyles();
 
   return (
     <SkeletonGroup style={[styles.grid, styles.skeletonGrid]}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={styles.halfRow}>
           <AppCardSkeleton />
         </View>
       ))}

@@ -5,6 +5,7 @@ const CELL_PADDING = spacing.md / 2;
 export const useStyles = createUseStyles(() => ({
   grid: { paddingHorizontal: spacing.lg - CELL_PADDING },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '50%', padding: CELL_PADDING },
-  builds: { padding: CELL_PADDING },
+  halfRow: { width: '50%', padding: CELL_PADDING },
+  fullRow: { padding: CELL_PADDING },
+  hint: { padding: spacing.md },
 }));

@@ -1,9 +1,10 @@
-import type { OutboxContext, OutboxOperation } from './types';
+import type { OutboxContext, OutboxEntry, OutboxOperation } from './types';
 import type { AppData } from '../../types/api';
 import type { AppDataWrite } from '../../types/appData';
 import { hasErrorCode } from '../api/ApiError';
 import { writeAppData } from '../api/generated';
 import { createAppDataQuery } from '../apps';
+import type { Cache } from '../Cache';
 
 export const appDataWriteOperation: OutboxOperation<AppDataWrite> = {
   type: 'writeAppData',
@@ -14,13 +15,34 @@ export const appDataWriteOperation: OutboxOperation<AppDataWrite> = {
 
 export const APP_DATA_OPERATIONS: OutboxOperation[] = [appDataWriteOperation];
 
-async function sendWrite(write: AppDataWrite, context: OutboxContext): Promise<void> {
+export function isConflict({ error }: OutboxEntry): boolean {
+  return error?.code === 'app_data_conflict';
+}
+
+async function sendWrite(write: AppDataWrite, { cache, outbox }: OutboxContext): Promise<void> {
+  const { appId, key, value } = write;
+  const failedEntry = outbox
+    .getEntries(appDataWriteOperation)
+    .find(({ payload, error }) => error && payload.appId === appId && payload.key === key);
+
+  // The server would refuse this write too, so the open conflict takes over its value.
+  if (failedEntry && isConflict(failedEntry)) {
+    await outbox.replacePayload(failedEntry, { ...failedEntry.payload, value });
+    return;
+  }
+
+  if (failedEntry) {
+    await outbox.remove(failedEntry.id);
+  }
+  await uploadWrite(cache, write);
+}
+
+async function uploadWrite(cache: Cache, write: AppDataWrite): Promise<void> {
   const { appId, ...body } = write;
-  await removeSupersededFailures(write, context);
 
   try {
     const { revision } = (await writeAppData({ path: { appId }, body })).data;
-    await context.cache.updateQuery(
+    await cache.updateQuery(
       createAppDataQuery(appId).queryKey,
       (data) => data && applyAcceptedWrite(data, write, revision),
     );
@@ -30,16 +52,6 @@ async function sendWrite(write: AppDataWrite, context: OutboxContext): Promise<v
       throw error;
     }
   }
-}
-
-async function removeSupersededFailures(
-  { appId, key }: AppDataWrite,
-  { outbox }: OutboxContext,
-): Promise<void> {
-  const failedEntries = outbox
-    .getEntries(appDataWriteOperation)
-    .filter(({ payload, error }) => error && payload.appId === appId && payload.key === key);
-  await Promise.all(failedEntries.map(({ id }) => outbox.remove(id)));
 }
 
 function applyAcceptedWrite(

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { MIN_DESCRIPTION_LENGTH } from '../../../config/miniAppLimits';
 import { useOverlays } from '../../../contexts/OverlayContext';
@@ -51,6 +52,7 @@ export function useDescriptionForm(previousBuild: Build | undefined): Descriptio
   function submitForm(): void {
     setWasSubmitted(true);
     if (!isTooShort) {
+      Keyboard.dismiss();
       startBuild(
         { description, name },
         { onSuccess: ({ id }) => navigation.setParams({ buildId: id }) },

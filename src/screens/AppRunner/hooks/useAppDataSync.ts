@@ -1,11 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../../contexts/OverlayContext';
-import { useUserStore } from '../../../contexts/UserStoreProvider';
-import { useOutboxEntries } from '../../../hooks/useOutbox';
-import { appDataWriteOperation } from '../../../services/outbox/appDataOperations';
+import { useEnqueueAppData, useUnsentAppData } from '../../../hooks/useAppDataWrites';
 import type { OutboxEntry } from '../../../services/outbox/types';
 import type { AppData } from '../../../types/api';
 import { createSnapshot, isSnapshotOutdated } from '../../../utils/appDataSnapshot';
@@ -22,35 +18,24 @@ interface AppDataSync {
 
 /** Connects one run of a mini app to the cached `data` and the outbox. */
 export function useAppDataSync(appId: string, data: AppData): AppDataSync {
-  const { t } = useTranslation('apps');
-  const { outbox } = useUserStore();
-  const { showToast } = useOverlays();
-  const entries = useOutboxEntries(appDataWriteOperation).filter(
-    ({ payload }) => payload.appId === appId,
-  );
+  const enqueueAppData = useEnqueueAppData();
+  const entries = useUnsentAppData(appId);
   const unsentWrites = entries.map(({ payload }) => payload);
 
   const [snapshot] = useState(() => createSnapshot(data, unsentWrites, randomUUID()));
-  const [hasWritten, setHasWritten] = useState(false);
+  const [writtenKeys, setWrittenKeys] = useState<string[]>([]);
 
-  function queueWrite(write: ValueWrite): void {
-    const baseRevision = snapshot.revisionsByKey.get(write.key) ?? 0;
+  function queueWrite({ key, value }: ValueWrite): void {
+    const baseRevision = snapshot.baseRevisionsByKey.get(key) ?? 0;
 
-    setHasWritten(true);
-    outbox
-      .enqueue(appDataWriteOperation, {
-        ...write,
-        appId,
-        baseRevision,
-        writerId: snapshot.writerId,
-      })
-      .catch(() => showToast({ message: t('runner.writeFailed') }));
+    setWrittenKeys((keys) => (keys.includes(key) ? keys : [...keys, key]));
+    enqueueAppData({ appId, key, value, baseRevision, writerId: snapshot.writerId });
   }
 
   return {
     initialValues: snapshot.values,
-    isOutdated: isSnapshotOutdated(snapshot, data),
-    hasWritten,
+    isOutdated: isSnapshotOutdated(snapshot, data, writtenKeys),
+    hasWritten: writtenKeys.length > 0,
     failedEntries: entries.filter(({ error }) => error !== null),
     queueWrite,
   };

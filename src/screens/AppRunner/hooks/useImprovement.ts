@@ -26,21 +26,24 @@ export interface Improvement {
 /** Holds the state of the Improve sheet, so that closing the sheet loses no typed text. */
 export function useImprovement(appId: string, scriptError: string | undefined): Improvement {
   const { t } = useTranslation('apps');
-  const formatFix = (message: string): string => t('improve.fixInstruction', { message });
-
   const build = useOpenBuilds().find((openBuild) => openBuild.appId === appId);
   const { mutate: startBuild, error, isPending } = useStartBuild(build);
   const [sheetMode, setSheetMode] = useState<SheetMode>(scriptError ? 'instruction' : 'closed');
-  const [draft, setDraft] = useState(scriptError ? formatFix(scriptError) : null);
-  const instruction = draft ?? build?.prompt ?? '';
+  const [errorToFix, setErrorToFix] = useState(scriptError);
+  const [draft, setDraft] = useState<string | null>(null);
+
+  const fixInstruction = errorToFix && t('improve.fixInstruction', { message: errorToFix });
+  const instruction = draft ?? fixInstruction ?? build?.prompt ?? '';
   useUnsavedChangesGuard(Boolean(draft?.trim()));
 
   function proposeFix(errorMessage: string): void {
-    setDraft(formatFix(errorMessage));
+    setErrorToFix(errorMessage);
+    setDraft(null);
     setSheetMode('instruction');
   }
 
   function showStartedBuild(): void {
+    setErrorToFix(undefined);
     setDraft(null);
     setSheetMode('build');
   }
