@@ -33,7 +33,8 @@ def send_sign_in_code(*, email: str, client_network: str) -> None:
         _send_code_email(email=email, code=code)
     except OSError as error:
         logger.warning("SMTP delivery failed: %s", type(error).__name__)
-        sign_in_code.delete()
+        # A code that was guessed at keeps counting, or an outage would allow unlimited guesses.
+        SignInCode.objects.filter(id=sign_in_code.id, failed_attempt_count=0).delete()
         raise EmailUnavailableError("SMTP server did not accept the message") from error
 
 

@@ -150,6 +150,18 @@ def test_smtp_failure_returns_503_and_counts_toward_no_limit(monkeypatch):
     assert not SignInCode.objects.exists()
 
 
+def test_undelivered_code_that_was_guessed_at_counts_toward_the_limit(monkeypatch, settings):
+    def guess_and_fail(*, email, code):
+        verify_code(build_wrong_code(code))
+        raise SMTPServerDisconnected
+
+    settings.SIGN_IN_CODES_PER_EMAIL_PER_HOUR = 1
+    monkeypatch.setattr("accounts.services.sign_in_codes._send_code_email", guess_and_fail)
+    post_code_request()
+
+    assert post_code_request().status_code == 429
+
+
 @pytest.mark.parametrize(
     "email", ["sam", "sam@example.com\nBcc: other@example.com", f"sam@{'ü' * 63}.example"]
 )
