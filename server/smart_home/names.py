@@ -4,6 +4,7 @@ import re
 import unicodedata
 from functools import lru_cache
 
+from core.number_words import replace_number_words
 from smart_home.types import Device, Domain
 
 # Matching reads every name of a home on each request.
@@ -14,15 +15,7 @@ _APOSTROPHE_OR_ACCENT_PATTERN = re.compile("['\u2019\u0300-\u036f]")
 _PLURAL_SUFFIX_PATTERN = re.compile(r"(?<=ch|sh)es$|(?<=\w\w[^s])s$")
 
 _STOP_WORDS = frozenset({"the", "my", "our", "in", "of"})
-_NUMBER_WORDS = (
-    *("zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"),
-    *("eleven", "twelve", "thirteen", "fourteen", "fifteen", "sixteen", "seventeen", "eighteen"),
-    *("nineteen", "twenty"),
-)
-_CANONICAL_WORDS = {
-    "lighting": "lights",
-    **{word: str(number) for number, word in enumerate(_NUMBER_WORDS)},
-}
+_CANONICAL_WORDS = {"lighting": "lights"}
 
 _TYPE_NAMES_BY_DEVICE_CLASS = {"garage": "garage door", "outlet": "outlet plug socket"}
 
@@ -37,7 +30,11 @@ def split_words(text: str) -> tuple[str, ...]:
     """Do what `split_name` does without caching, for text as long as a message."""
     folded_text = unicodedata.normalize("NFKD", text).casefold()
     words = _WORD_PATTERN.findall(_APOSTROPHE_OR_ACCENT_PATTERN.sub("", folded_text))
-    return tuple(_CANONICAL_WORDS.get(word, word) for word in words if word not in _STOP_WORDS)
+    return tuple(
+        _CANONICAL_WORDS.get(word, word)
+        for word in replace_number_words(words)
+        if word not in _STOP_WORDS
+    )
 
 
 def remove_plural_suffix(word: str) -> str:
