@@ -2,6 +2,7 @@ from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
 from django.core.exceptions import ValidationError
+from django.db import DataError
 from rest_framework import pagination
 from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
@@ -16,7 +17,7 @@ class CursorPagination(pagination.CursorPagination):
     def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
         try:
             return super().paginate_queryset(*args, **kwargs)
-        except (ValidationError, ValueError) as error:
+        except (DataError, ValidationError, ValueError) as error:
             # DRF passes the position in a cursor to the ORM without validating it.
             raise NotFound(self.invalid_cursor_message) from error
 
@@ -34,4 +35,5 @@ class CursorPagination(pagination.CursorPagination):
         next_url = self.get_next_link()
         if next_url is None:
             return None
-        return parse_qs(urlsplit(next_url).query)[self.cursor_query_param][0]
+        query = parse_qs(urlsplit(next_url).query, keep_blank_values=True)
+        return query[self.cursor_query_param][0]

@@ -68,9 +68,17 @@ def test_list_continues_from_the_cursor(api_client, user):
     assert (get_titles(page["results"]), page["next"]) == (["Oldest"], None)
 
 
-@pytest.mark.parametrize("cursor", ["x", "é\0", b64encode(b"p=not-a-date").decode()])
+@pytest.mark.parametrize(
+    "cursor", ["x", "é\0", b64encode(b"p=not-a-date"), b64encode(b"p=2030-01-01T00:00%2B23:59")]
+)
 def test_list_returns_404_for_an_invalid_cursor(api_client, cursor):
     assert api_client.get("/conversations", {"cursor": cursor}).status_code == 404
+
+
+def test_list_is_empty_for_a_reverse_cursor_beyond_the_last_row(api_client):
+    response = api_client.get("/conversations", {"cursor": b64encode(b"o=9&r=1")})
+
+    assert response.json()["results"] == []
 
 
 def test_list_has_a_constant_query_count(api_client, user, django_assert_num_queries):
