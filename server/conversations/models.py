@@ -67,9 +67,11 @@ class Message(BaseModel):
         ]
 
     @property
+    def is_stale(self) -> bool:
+        """Whether this is a streaming reply that its process has stopped saving."""
+        is_overdue = timezone.now() - self.updated_at > STALE_REPLY_TIMEOUT
+        return self.status == MessageStatus.STREAMING and is_overdue
+
+    @property
     def effective_status(self) -> str:
-        """`status`, except that a reply whose process has stopped saving it counts as failed."""
-        is_stale = timezone.now() - self.updated_at > STALE_REPLY_TIMEOUT
-        if self.status == MessageStatus.STREAMING and is_stale:
-            return MessageStatus.FAILED
-        return self.status
+        return MessageStatus.FAILED if self.is_stale else self.status

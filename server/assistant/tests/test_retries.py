@@ -105,6 +105,16 @@ def test_llm_failure_uses_no_quota(send_message, fake_llm, settings):
     assert send_message()[-1]["type"] == "end"
 
 
+def test_retry_of_a_stale_reply_uses_no_further_quota(send_message, body, settings):
+    settings.ASSISTANT_REQUESTS_PER_HOUR = 1
+    send_message(**body)
+    Message.objects.filter(id=body["replyId"]).update(
+        status="streaming", updated_at=timezone.now() - timedelta(minutes=1)
+    )
+
+    assert send_message(**replace_reply_id(body))[-1]["type"] == "end"
+
+
 @pytest.mark.parametrize("finish_reason", ["stop", "length"])
 def test_completion_without_output_is_a_failure(send_message, fake_llm, finish_reason):
     fake_llm.queue_text(finish_reason=finish_reason)

@@ -60,11 +60,11 @@ def start_turn(*, user: User, request: TurnRequest) -> Turn | RepeatedTurn:
     if request.reply_id in stored_messages:
         return RepeatedTurn(stored_messages[request.reply_id])
 
-    consume_locked_quota(locked_user=locked_user)
     _touch_or_create_conversation(user=user, request=request)
     try:
         if request.message_id in stored_messages:
-            return _replace_reply(user=user, request=request)
+            return _replace_reply(locked_user=locked_user, request=request)
+        consume_locked_quota(locked_user=locked_user)
         return _append_turn(request)
     except IntegrityError as error:
         raise ConflictError("messageId or replyId is in use in another conversation") from error
@@ -99,14 +99,18 @@ def _append_turn(request: TurnRequest) -> Turn:
     return Turn([*history, message], reply)
 
 
-def _replace_reply(*, user: User, request: TurnRequest) -> Turn:
+def _replace_reply(*, locked_user: User, request: TurnRequest) -> Turn:
     *history, last_message = _load_history(request.conversation_id)
     if not history or history[-1].id != request.message_id:
         raise ReplyNotReplaceableError(f"message {request.message_id} is not the last user message")
 
-    previous_reply = lock_message(user=user, message_id=last_message.id)
+    previous_reply = lock_message(user=locked_user, message_id=last_message.id)
     if previous_reply.action and was_confirmed(previous_reply.action):
         raise ReplyNotReplaceableError(f"action of reply {previous_reply.id} was confirmed")
+
+    # A stale reply has not been refunded yet, so its replacement takes over its quota.
+    if not previous_reply.is_stale:
+        consume_locked_quota(locked_user=locked_user)
 
     previous_reply.delete()
     reply = _build_reply(message=history[-1], reply_id=request.reply_id)

@@ -17,6 +17,7 @@ from mini_apps.models import (
 HEARTBEAT_TIMEOUT = timedelta(seconds=30)
 QUEUE_TIMEOUT = timedelta(minutes=3)
 UNSAVED_BUILD_RETENTION = timedelta(days=7)
+REFUNDED_ERROR_CODES = (BuildErrorCode.UNAVAILABLE, BuildErrorCode.INTERRUPTED)
 
 
 def update_unfinished_build(build: Build, **changes: object) -> bool:
@@ -29,20 +30,22 @@ def update_unfinished_build(build: Build, **changes: object) -> bool:
 
 
 def fail_build(build: Build, error_code: BuildErrorCode, *, refusal: str = "") -> None:
-    update_unfinished_build(
+    is_updated = update_unfinished_build(
         build, status=BuildStatus.FAILED, error_code=error_code, refusal=refusal
     )
-    if error_code == BuildErrorCode.UNAVAILABLE:
+    if is_updated and error_code in REFUNDED_ERROR_CODES:
         refund_quota(user_id=build.user_id, consumed_at=build.created_at)
 
 
 def fail_stalled_builds(*, user: User) -> None:
     """Fail builds that have no live worker. Reads call this, since no worker may be left to."""
     now = timezone.now()
-    user.builds.filter(
+    stalled_builds = user.builds.filter(
         Q(status=BuildStatus.QUEUED, created_at__lt=now - QUEUE_TIMEOUT)
         | Q(status__in=RUNNING_BUILD_STATUSES, heartbeat_at__lt=now - HEARTBEAT_TIMEOUT)
-    ).update(status=BuildStatus.FAILED, error_code=BuildErrorCode.INTERRUPTED)
+    )
+    for build in stalled_builds:
+        fail_build(build, BuildErrorCode.INTERRUPTED)
 
 
 def delete_expired_builds() -> None:
