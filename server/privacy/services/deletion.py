@@ -32,6 +32,8 @@ def delete_account(*, user: User) -> None:
 def _delete_content(user: User) -> None:
     """Running replies and builds end at their next save, which finds no row to update."""
     lock_user(user_id=user.id)
+    # App writes lock the app before its other rows; the same order avoids deadlocks.
+    list(user.mini_apps.select_for_update().values("id"))
     delete_exports(exports=user.exports.all())
 
     for table in reversed(CONTENT_TABLES):
