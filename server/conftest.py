@@ -1,3 +1,6 @@
+import json
+from uuid import UUID
+
 import hypothesis
 import pytest
 from asgiref.sync import async_to_sync
@@ -5,6 +8,7 @@ from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory, create_api_client, create_auth_headers
 from assistant.tests.streams import build_reply_body, fetch_reply_events
+from core.changes import Change, Resource
 from llm.tests.fake_llm import FakeLlm
 
 pytest_plugins = ["smart_home.tests.fixtures"]
@@ -16,6 +20,7 @@ hypothesis.settings.register_profile(
     suppress_health_check=[hypothesis.HealthCheck.too_slow],
 )
 hypothesis.settings.load_profile("seeded")
+hypothesis.settings.register_profile("long", derandomize=False, max_examples=1000)
 
 
 @pytest.fixture(autouse=True)
@@ -48,10 +53,12 @@ def published_changes(transactional_db, monkeypatch):
     """Collect each `Change` whose transaction commits during the test."""
     changes = []
 
-    async def record_change(change):
-        changes.append(change)
+    async def record_changes(*, user_id, event):
+        for message in map(json.loads, event["messages"]):
+            resource_id = UUID(message["id"]) if message["id"] else None
+            changes.append(Change(user_id, Resource(message["resource"]), resource_id))
 
-    monkeypatch.setattr("core.changes.send_change", record_change)
+    monkeypatch.setattr("core.changes.send_to_sockets", record_changes)
     return changes
 
 

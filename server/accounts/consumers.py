@@ -46,8 +46,9 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
         if session := await self._authenticate_or_close():
             await self._subscribe(session)
 
-    async def forward_change(self, event: dict[str, Any]) -> None:
-        await self.send(json.dumps({"resource": event["resource"], "id": event["id"]}))
+    async def forward_changes(self, event: dict[str, Any]) -> None:
+        for message in event["messages"]:
+            await self.send(message)
 
     async def verify_session(self, event: dict[str, Any]) -> None:
         await self._authenticate_or_close()

@@ -13,7 +13,6 @@ from core.database import release_connection
 
 STREAM_HEADERS = {
     "Content-Type": "text/event-stream",
-    "Cache-Control": "no-store",
     "X-Accel-Buffering": "no",
 }
 

@@ -1,18 +1,19 @@
 import os
 
+import django
 from channels.routing import ProtocolTypeRouter
-from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
-http_application = get_asgi_application()
+django.setup(set_prefix=False)
 
-# Modules that import models can load only after get_asgi_application() has set Django up.
+# Modules that import models can load only after django.setup().
 from accounts.consumers import UpdatesConsumer  # noqa: E402
 from config.lifespan import handle_lifespan  # noqa: E402
+from core.asgi_handler import BoundedASGIHandler  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": http_application,
+        "http": BoundedASGIHandler(),
         "lifespan": handle_lifespan,
         "websocket": UpdatesConsumer.as_asgi(),
     }

@@ -1,16 +1,20 @@
 """Tells a user's connected phones which resource to refetch. No content is ever sent."""
 
 import asyncio
+import json
 import logging
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from itertools import groupby
+from operator import attrgetter
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
+
+from core.background_loop import background_loop
 
 logger = logging.getLogger(__name__)
 
@@ -44,24 +48,17 @@ def publish_change(*, user_id: UUID, resource: Resource, resource_id: UUID | Non
 
 
 def publish_changes(changes: Sequence[Change]) -> None:
-    transaction.on_commit(lambda: async_to_sync(send_changes)(changes))
+    transaction.on_commit(lambda: background_loop.run_function(send_changes, changes))
 
 
 async def send_changes(changes: Sequence[Change]) -> None:
-    for change in changes:
-        await send_change(change)
+    for user_id, user_changes in groupby(changes, key=attrgetter("user_id")):
+        messages = [_encode_change(change) for change in user_changes]
+        event = {"type": "forward.changes", "messages": messages}
+        await send_to_sockets(user_id=user_id, event=event)
 
 
-async def send_change(change: Change) -> None:
-    event = {
-        "type": "forward.change",
-        "resource": change.resource.value,
-        "id": str(change.resource_id) if change.resource_id else None,
-    }
-    await send_to_sockets(user_id=change.user_id, event=event)
-
-
-async def send_to_sockets(*, user_id: UUID, event: dict[str, str | None]) -> None:
+async def send_to_sockets(*, user_id: UUID, event: dict[str, object]) -> None:
     """Deliver `event` to the user's consumers. A failure is logged, as the write has committed."""
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
@@ -72,3 +69,7 @@ async def send_to_sockets(*, user_id: UUID, event: dict[str, str | None]) -> Non
 
 def get_group_name(user_id: UUID) -> str:
     return f"user.{user_id}"
+
+
+def _encode_change(change: Change) -> str:
+    return json.dumps({"resource": change.resource, "id": change.resource_id}, default=str)

@@ -6,7 +6,6 @@ from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
 
-from django.core.exceptions import RequestDataTooBig
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
@@ -21,17 +20,14 @@ def handle_api_exception(error: Exception, _context: dict[str, Any]) -> JsonResp
     """Return the response for an expected `error`, or None to let Django answer 500."""
     match error:
         case ApplicationError():
-            return _convert_application_error(error)
+            return convert_application_error(error)
         case exceptions.APIException():
             return _convert_framework_error(error)
         case Http404():
             return _build_response(HTTPStatus.NOT_FOUND, "not_found", str(error))
-        case RequestDataTooBig():
-            status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
-            return _build_response(status_code, "request_too_large", str(error))
         case OperationalError() | InterfaceError():
             logger.error("Database is unavailable", exc_info=error)
-            return _convert_application_error(ServiceUnavailableError("database is unavailable"))
+            return convert_application_error(ServiceUnavailableError("database is unavailable"))
         case _:
             return None
 
@@ -45,10 +41,10 @@ def handle_not_found(*_args: object, **_kwargs: object) -> JsonResponse:
 
 
 def handle_server_error(_request: HttpRequest) -> JsonResponse:
-    return _convert_application_error(ApplicationError("unexpected server error"))
+    return convert_application_error(ApplicationError("unexpected server error"))
 
 
-def _convert_application_error(error: ApplicationError) -> JsonResponse:
+def convert_application_error(error: ApplicationError) -> JsonResponse:
     if not isinstance(error, RateLimitError):
         return _build_response(error.status_code, error.code, str(error))
 

@@ -13,6 +13,11 @@ class ConflictError(ApplicationError):
     status_code = HTTPStatus.CONFLICT
 
 
+class RequestTooLargeError(ApplicationError):
+    code = "request_too_large"
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
 class RateLimitError(ApplicationError):
     code = "rate_limited"
     status_code = HTTPStatus.TOO_MANY_REQUESTS

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any
 from zoneinfo import available_timezones
 
@@ -11,6 +11,8 @@ TIME_ZONE_NAMES = available_timezones()
 
 class InstantField(serializers.DateTimeField):
     """A timestamp far enough from the limits of `datetime` that arithmetic cannot overflow."""
+
+    timezone = UTC
 
     def to_internal_value(self, value: Any) -> datetime:
         instant = super().to_internal_value(value)

@@ -4,6 +4,7 @@ from typing import Any, NoReturn
 from rest_framework import serializers
 
 from mini_apps import limits
+from mini_apps.errors import AppDataFullError
 from mini_apps.models import AppData, AppVersion, Build, MiniApp
 
 
@@ -17,6 +18,10 @@ class JsonTextField(serializers.CharField):
 
     def to_internal_value(self, data: str) -> str:
         text = super().to_internal_value(data)
+        # Checked before decoding, which can take 25 times the text's size in memory.
+        if len(text) > limits.MAX_DATA_BYTE_COUNT:
+            raise AppDataFullError(f"value exceeds {limits.MAX_DATA_BYTE_COUNT} bytes")
+
         try:
             json.loads(text, parse_constant=_reject_constant)
         except (ValueError, RecursionError) as error:

@@ -41,7 +41,6 @@ class ExportFileView(APIView):
             stream_decrypted_file(file_name=export.file_name),
             content_type="application/json",
             headers={
-                "Cache-Control": "no-store",
                 "Content-Disposition": 'attachment; filename="sayso-export.json"',
                 # Lets the client detect a download that was cut short.
                 "Content-Length": str(export.byte_count),

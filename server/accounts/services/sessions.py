@@ -2,13 +2,13 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from django.db import transaction
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
 from accounts.models import Session, User
+from core.background_loop import background_loop
 from core.changes import send_to_sockets
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
@@ -68,7 +68,9 @@ def end_other_sessions(*, session: Session) -> None:
 def close_ended_sockets(*, user_id: UUID) -> None:
     """After commit, close each of the user's WebSockets whose session no longer exists."""
     transaction.on_commit(
-        lambda: async_to_sync(send_to_sockets)(user_id=user_id, event={"type": "verify.session"})
+        lambda: background_loop.run_function(
+            send_to_sockets, user_id=user_id, event={"type": "verify.session"}
+        )
     )
 
 

@@ -10,7 +10,7 @@ from rest_framework.test import APIClient
 from accounts.consumers import TIMEOUT_CLOSE_CODE, UNAUTHORIZED_CLOSE_CODE
 from accounts.services.sessions import start_session
 from config.asgi import application
-from core.changes import Change, Resource, send_change
+from core.changes import Change, Resource, send_changes
 
 RECEIVE_TIMEOUT_SECONDS = 30
 
@@ -56,7 +56,7 @@ async def test_socket_receives_its_users_change(socket, token, user):
     await authenticate_socket(socket, token)
     conversation_id = uuid4()
 
-    await send_change(Change(user.id, Resource.MESSAGES, conversation_id))
+    await send_changes([Change(user.id, Resource.MESSAGES, conversation_id)])
 
     assert await receive_json(socket) == {"resource": "messages", "id": str(conversation_id)}
 
@@ -64,8 +64,8 @@ async def test_socket_receives_its_users_change(socket, token, user):
 async def test_socket_does_not_receive_another_users_change(socket, token, user):
     await authenticate_socket(socket, token)
 
-    await send_change(Change(uuid4(), Resource.EVENTS))
-    await send_change(Change(user.id, Resource.ME))
+    await send_changes([Change(uuid4(), Resource.EVENTS)])
+    await send_changes([Change(user.id, Resource.ME)])
 
     assert await receive_json(socket) == {"resource": "me", "id": None}
 
@@ -109,6 +109,6 @@ async def test_sign_out_others_keeps_the_callers_socket(socket, token, user):
     await authenticate_socket(socket, token)
 
     await post_with_token("/auth/sign-out-others", token)
-    await send_change(Change(user.id, Resource.ME))
+    await send_changes([Change(user.id, Resource.ME)])
 
     assert await receive_json(socket) == {"resource": "me", "id": None}

@@ -25,7 +25,7 @@ INSTALLED_APPS = [
     "assistant",
     "privacy",
 ]
-MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+MIDDLEWARE = ["django.middleware.security.SecurityMiddleware", "core.middleware.disable_caching"]
 ROOT_URLCONF = "config.urls"
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -52,6 +52,8 @@ MEDIA_ROOT = DATA_DIRECTORY / "files"
 # API
 
 DATA_UPLOAD_MAX_MEMORY_SIZE = 4 * 1024 * 1024
+# Django writes a larger body to a temporary file, unencrypted.
+FILE_UPLOAD_MAX_MEMORY_SIZE = DATA_UPLOAD_MAX_MEMORY_SIZE
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],

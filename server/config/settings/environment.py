@@ -15,7 +15,14 @@ def read_database_settings() -> dict[str, Any]:
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": 5,
-        "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 10), "timeout": 10},
+        "pool": {
+            "min_size": 1,
+            "max_size": env.int("DATABASE_POOL_SIZE", 10),
+            "timeout": 10,
+            # Ends the backoff, so the next request connects at once. With the default of 300 s,
+            # requests keep failing after an outage for up to as long again as it lasted.
+            "reconnect_timeout": 10,
+        },
         **database.get("OPTIONS", {}),
     }
     return database

@@ -46,21 +46,28 @@ LOGGING["loggers"]["uvicorn"] = {"handlers": ["console"], "level": "WARNING", "p
 # Redis
 
 REDIS_URL = env.str("REDIS_URL")
-REDIS_TIMEOUTS = {
-    "socket_connect_timeout": 2,
+REDIS_TIMEOUT_SECONDS = 2
+
+CHANNEL_LAYER_HOST = {
+    "address": REDIS_URL,
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     # Must exceed the channel layer's 5 s blocking read, or idle consumers crash.
     "socket_timeout": 15,
 }
-
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS}]},
+        "CONFIG": {"hosts": [CHANNEL_LAYER_HOST]},
     }
 }
 
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = REDIS_TIMEOUTS
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
+# A request waits for these attempts. One retry replaces a connection that Redis has closed.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 if REDIS_URL.startswith("rediss://"):
     # Celery does not verify the broker's certificate by default.

@@ -1,22 +1,19 @@
-import logging
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from kombu.exceptions import KombuError
 
 from accounts.models import User
 from accounts.services.quota import consume_quota
 from accounts.services.users import lock_user
 from core.changes import Resource, publish_change
-from core.errors import ConflictError
+from core.errors import ConflictError, ServiceUnavailableError
+from core.jobs import queue_job
 from mini_apps import tasks
 from mini_apps.models import SAVED_BUILD_CONDITION, Build, BuildErrorCode, BuildKind, BuildStatus
-from mini_apps.selectors import get_app
+from mini_apps.selectors import lock_app
 from mini_apps.services.apps import check_app_limit
 from mini_apps.services.build_lifecycle import fail_build
-
-logger = logging.getLogger(__name__)
 
 
 @transaction.atomic
@@ -35,7 +32,7 @@ def start_improvement(*, user: User, build_id: UUID, app_id: UUID, instruction: 
     if existing_build := _find_repeated_build(user, build_id):
         return existing_build
 
-    app = get_app(user=user, app_id=app_id)
+    app = lock_app(user=user, app_id=app_id)
     build = Build(
         id=build_id,
         user=user,
@@ -76,7 +73,6 @@ def _queue_build(build: Build) -> Build:
 
 def _send_task(build: Build) -> None:
     try:
-        tasks.run_build.delay(str(build.id))
-    except (KombuError, OSError) as error:
-        logger.warning("Build %s did not reach the broker: %s", build.id, type(error).__name__)
+        queue_job(tasks.run_build, row_id=build.id)
+    except ServiceUnavailableError:
         fail_build(build, BuildErrorCode.UNAVAILABLE)

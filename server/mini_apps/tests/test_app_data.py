@@ -98,6 +98,12 @@ def test_write_over_the_quota_keeps_the_stored_data(app, put_value):
     assert get_stored_values(app=app).keys() == {"a"}
 
 
+def test_value_over_the_quota_is_refused_before_it_is_decoded(api_client, app):
+    body = {"key": "habits", "value": "x" * (MAX_DATA_BYTE_COUNT + 1), "baseRevision": 0}
+
+    assert api_client.put(f"/apps/{app.id}/data", body).json()["code"] == "app_data_full"
+
+
 def test_replaced_value_does_not_count_toward_the_quota(put_value):
     revision = put_value(LARGEST_VALUE).json()["revision"]
 

@@ -3,7 +3,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from core.changes import Change, Resource
-from mini_apps.limits import MAX_APP_COUNT, MAX_DATA_BYTE_COUNT
+from mini_apps.limits import MAX_APP_COUNT, MAX_DATA_BYTE_COUNT, MAX_DATA_KEY_COUNT
 from mini_apps.models import AppData, AppVersion, MiniApp
 from mini_apps.selectors import get_stored_values
 from mini_apps.tests.factories import (
@@ -46,6 +46,14 @@ def test_save_refuses_preview_data_over_the_quota(api_client, build):
 
     assert response.json()["code"] == "app_data_full"
     assert not MiniApp.objects.exists()
+
+
+def test_save_accepts_the_maximum_number_of_entries(api_client, user):
+    entries = [{"key": str(index), "value": "[]"} for index in range(MAX_DATA_KEY_COUNT)]
+
+    response = api_client.post("/apps", {"buildId": BuildFactory(user=user).id, "entries": entries})
+
+    assert response.status_code == 201
 
 
 def test_saving_twice_creates_one_app(api_client, build):

@@ -1,9 +1,11 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.utils import timezone
 from kombu.exceptions import OperationalError
 
+from core.tests.concurrency import run_blocked_by
 from mini_apps import tasks
 from mini_apps.limits import MAX_APP_COUNT
 from mini_apps.models import Build
@@ -67,6 +69,15 @@ def test_improvement_returns_404_for_another_users_app(post_build):
     assert post_build(appId=MiniAppFactory().id, instruction="Add a chart").status_code == 404
 
 
+def test_improvement_returns_404_for_an_app_deleted_meanwhile(transactional_db, post_build, app):
+    request_improvement = partial(post_build, appId=app.id, instruction="Add a chart")
+
+    with run_blocked_by(app.delete, request_improvement) as request:
+        pass
+
+    assert request.result().status_code == 404
+
+
 def test_build_fails_at_once_when_the_broker_is_down(stopped_broker, post_build):
     build = post_build().json()
 
@@ -88,6 +99,16 @@ def test_build_without_a_live_worker_reads_as_failed(api_client, user, status):
     body = api_client.get(f"/builds/{build.id}").json()
 
     assert (body["status"], body["errorCode"]) == ("failed", "build_interrupted")
+
+
+def test_build_without_a_live_worker_uses_no_quota(api_client, post_build, settings, time_machine):
+    settings.ASSISTANT_REQUESTS_PER_HOUR = 1
+    post_build()
+    time_machine.move_to(timezone.now() + timedelta(minutes=4))
+
+    api_client.get("/builds")
+
+    assert post_build().status_code == 201
 
 
 def test_long_build_with_a_heartbeat_keeps_running(api_client, user):

@@ -1,9 +1,9 @@
 from django.db import transaction
-from kombu.exceptions import OperationalError
 
 from accounts.models import User
 from accounts.services.users import lock_user
 from core.errors import ServiceUnavailableError
+from core.jobs import queue_job
 from privacy import tasks
 from privacy.models import DataExport, ExportStatus
 from privacy.services.exports import delete_exports
@@ -20,8 +20,8 @@ def request_export(*, user: User) -> DataExport:
         export = DataExport.objects.create(user=user)
 
     try:
-        tasks.write_export.delay(str(export.id))
-    except OperationalError as error:
+        queue_job(tasks.write_export, row_id=export.id)
+    except ServiceUnavailableError:
         export.delete()
-        raise ServiceUnavailableError("the job broker is unreachable") from error
+        raise
     return export
