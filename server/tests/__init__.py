@@ -1,1 +1,1 @@
-"""Tests that run the server as separate processes."""
+"""Tests of the server as a whole."""

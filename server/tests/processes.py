@@ -4,6 +4,7 @@ import subprocess
 import sys
 from contextlib import contextmanager
 
+from django.conf import settings
 from django.db import connection
 
 from config.settings.environment import SERVER_DIRECTORY
@@ -21,6 +22,21 @@ def get_test_database_url():
     url, query_separator, query = os.environ["DATABASE_URL"].partition("?")
     server_url, _, _ = url.rpartition("/")
     return f"{server_url}/{connection.settings_dict['NAME']}{query_separator}{query}"
+
+
+def build_production_environment(**variables):
+    """Name no settings module. The keys are this process's, so its rows and tokens are valid."""
+    return {
+        **{name: value for name, value in os.environ.items() if name.startswith("PG")},
+        "ALLOWED_HOSTS": "sayso.example,127.0.0.1",
+        "DATABASE_URL": get_test_database_url(),
+        "FIELD_ENCRYPTION_KEYS": ",".join(settings.FIELD_ENCRYPTION_KEYS),
+        "HUB_ALLOWED_NETWORKS": "127.0.0.1/32",
+        "LLM_API_KEY": settings.LLM_API_KEY,
+        "LLM_MODEL": settings.LLM_MODEL,
+        "SECRET_KEY": settings.SECRET_KEY,
+        **variables,
+    }
 
 
 @contextmanager
@@ -57,3 +73,16 @@ def run_uvicorn(*, port, log_path, environment):
     options = [f"--port={port}", "--ws-max-size=4096"]
     command = [sys.executable, "-m", "uvicorn", "config.asgi:application", *options]
     return run_server(command, port=port, log_path=log_path, environment=environment)
+
+
+def run_redis(*, port, directory):
+    # The append-only file records every key and value ever written, including deleted ones.
+    options = f"--bind 127.0.0.1 --port {port} --appendonly yes --appendfsync always".split()
+    command = ["redis-server", *options, "--dir", directory]
+    return run_server(command, port=port, log_path=directory / "redis.log")
+
+
+def run_worker(*, environment, directory):
+    options = ["--pool=threads", "--concurrency=8", "--loglevel=INFO"]
+    command = [sys.executable, "-m", "celery", "-A", "config", "worker", *options]
+    return run_process(command, log_path=directory / "worker.log", environment=environment)

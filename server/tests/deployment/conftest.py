@@ -1,16 +1,20 @@
-import os
 import secrets
 import ssl
 from contextlib import ExitStack
 
 import pytest
-from cryptography.fernet import Fernet
 
 from llm.tests.fake_llm import FakeLlm
 from tests.deployment.client import DeploymentClient
-from tests.deployment.services import create_certificate, run_nginx, run_redis, run_worker
-from tests.deployment.smtp_sink import SmtpSink
-from tests.processes import find_free_port, get_test_database_url, run_uvicorn
+from tests.deployment.nginx import create_certificate, run_nginx
+from tests.processes import (
+    build_production_environment,
+    find_free_port,
+    run_redis,
+    run_uvicorn,
+    run_worker,
+)
+from tests.smtp_sink import SmtpSink
 
 
 @pytest.fixture(scope="package")
@@ -39,21 +43,12 @@ def redis_url(deployment_directory):
 
 @pytest.fixture(scope="package")
 def environment(django_db_setup, deployment_directory, redis_url, fake_llm, smtp_sink):
-    """Names no settings module, so every process uses the production settings."""
-    return {
-        **{name: value for name, value in os.environ.items() if name.startswith("PG")},
-        "ALLOWED_HOSTS": "sayso.example,127.0.0.1",
-        "DATABASE_URL": get_test_database_url(),
-        "DATA_DIRECTORY": str(deployment_directory),
-        "EMAIL_URL": smtp_sink.url,
-        "FIELD_ENCRYPTION_KEYS": Fernet.generate_key().decode(),
-        "HUB_ALLOWED_NETWORKS": "127.0.0.1/32",
-        "LLM_API_KEY": "test-key",
-        "LLM_BASE_URL": fake_llm.base_url,
-        "LLM_MODEL": "test-model",
-        "REDIS_URL": redis_url,
-        "SECRET_KEY": secrets.token_urlsafe(50),
-    }
+    return build_production_environment(
+        DATA_DIRECTORY=str(deployment_directory),
+        EMAIL_URL=smtp_sink.url,
+        LLM_BASE_URL=fake_llm.base_url,
+        REDIS_URL=redis_url,
+    )
 
 
 @pytest.fixture(scope="package")

@@ -1,10 +1,9 @@
-"""Starts the processes that docs/deployment.md describes, with all their files in one directory."""
+"""Starts the proxy that docs/deployment.md describes, with all its files in one directory."""
 
 import subprocess
-import sys
 
 from config.settings.environment import SERVER_DIRECTORY
-from tests.processes import run_process, run_server
+from tests.processes import run_server
 
 SITE_CONFIGURATION_PATH = SERVER_DIRECTORY.parent / "deploy" / "nginx.conf"
 
@@ -52,16 +51,3 @@ def run_nginx(*, port, upstream_ports, directory):
     (directory / "nginx.conf").write_text(MAIN_CONFIGURATION)
     command = ["nginx", "-p", directory, "-c", "nginx.conf", "-e", "stderr"]
     return run_server(command, port=port, log_path=directory / "nginx.log")
-
-
-def run_redis(*, port, directory):
-    # The append-only file records every key and value ever written, including deleted ones.
-    options = f"--bind 127.0.0.1 --port {port} --appendonly yes --appendfsync always".split()
-    command = ["redis-server", *options, "--dir", directory]
-    return run_server(command, port=port, log_path=directory / "redis.log")
-
-
-def run_worker(*, environment, directory):
-    options = ["--pool=threads", "--concurrency=8", "--loglevel=INFO"]
-    command = [sys.executable, "-m", "celery", "-A", "config", "worker", *options]
-    return run_process(command, log_path=directory / "worker.log", environment=environment)

@@ -1,0 +1,1 @@
+"""Kills real server processes and workers, and cuts their connections."""
