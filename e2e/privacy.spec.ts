@@ -114,7 +114,8 @@ test('the exported file holds the conversation as readable JSON', async ({ page,
 
 test('the app contacts no host but its server', async ({ page, context, email }) => {
   const prompt = 'Show me a picture of an owl';
-  await scriptReply(prompt, { text: `![Owl](${LLM_URL}/owl.png)` });
+  // Markdown with an http address stays text, so only https reaches the image rule.
+  await scriptReply(prompt, { text: `![Owl](https://${new URL(LLM_URL).host}/owl.png)` });
   const requestedUrls = [];
   context.on('request', (request) => requestedUrls.push(request.url()));
   page.on('websocket', (socket) => requestedUrls.push(socket.url()));

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 // Android does not select a custom font's file by `fontWeight`, so each weight is its own family.
 export const fontFamilies = {
   regular: 'Inter_400Regular',
+  // iOS does not slant a custom font for `fontStyle`.
+  italic: 'Inter_400Regular_Italic',
   medium: 'Inter_500Medium',
   semiBold: 'Inter_600SemiBold',
   monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),

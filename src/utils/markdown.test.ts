@@ -17,10 +17,6 @@ describe('markdownParser', () => {
     expect(markdownParser.render(`[Guide](${url})`)).not.toContain(`href="${url}`);
   });
 
-  it('produces no image', () => {
-    expect(markdownParser.render('![Cat](https://example.com/cat.png)')).not.toContain('<img');
-  });
-
   it('treats HTML as text', () => {
     expect(markdownParser.render('<b>Bold</b>')).toContain('&lt;b&gt;');
   });
@@ -49,6 +45,7 @@ describe('stripMarkdown', () => {
     ['**Bold** and `code`', 'Bold and code'],
     ['# Title\n\n1. One\n2. Two', 'Title One Two'],
     ['[Guide](https://example.com)', 'Guide'],
+    ['![Cat](https://example.com/cat.png)', 'Cat'],
     ['First\nsecond', 'First second'],
     ['2 * 3 = 6', '2 * 3 = 6'],
   ])('turns %j into %j', (markdown, expectedText) => {

@@ -3,9 +3,9 @@ import MarkdownIt, { type Token } from 'markdown-it';
 // An address with credentials, such as https://bank.com@other.com, would disguise its host.
 const HTTPS_URL = /^https:\/\/[^/@]+(\/|$)/i;
 
-// An image would load without a tap, and its URL could carry chat text to another host. Link
-// references cannot work, because each block is rendered on its own.
-export const markdownParser = new MarkdownIt({ linkify: true }).disable(['image', 'reference']);
+// Link references cannot work, because each block is rendered on its own.
+export const markdownParser = new MarkdownIt({ linkify: true }).disable('reference');
+
 markdownParser.validateLink = (url) => HTTPS_URL.test(url);
 
 /** Returns the source of each top-level block: a paragraph, list, table, code block and so on. */

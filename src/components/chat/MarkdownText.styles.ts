@@ -30,6 +30,7 @@ export const useElementStyles = createUseStyles(({ colors }) => {
     heading5: minorHeading,
     heading6: minorHeading,
     strong: { fontFamily: fontFamilies.semiBold },
+    em: { fontFamily: fontFamilies.italic },
     link: { color: colors.accentText, textDecorationLine: 'underline' },
     hardbreak: {},
     hr: { height: 1, marginVertical: spacing.xs, backgroundColor: colors.border },

@@ -1,16 +1,40 @@
-import { memo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import Markdown, { renderRules, type RenderRules } from 'react-native-markdown-display';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, Text, View } from 'react-native';
+import Markdown, {
+  type ASTNode,
+  renderRules,
+  type RenderRules,
+} from 'react-native-markdown-display';
 
 import { MarkdownLink } from './MarkdownLink';
 import { useElementStyles, useStyles } from './MarkdownText.styles';
 import { markdownParser, splitMarkdownBlocks } from '../../utils/markdown';
 
-const RENDER_RULES: RenderRules = {
-  link: (node, children) => (
+function renderLink(node: ASTNode, children: ReactNode): ReactElement {
+  return (
     <MarkdownLink key={node.key} url={String(node.attributes.href)}>
       {children}
     </MarkdownLink>
+  );
+}
+
+// An image would load without a tap, and its URL could carry chat text to another host.
+function ImageLink({ url, description }: { url: string; description: string }): ReactElement {
+  const { body, link } = useElementStyles();
+
+  return (
+    <MarkdownLink url={url}>
+      <Text style={[body, link]}>{description || url}</Text>
+    </MarkdownLink>
+  );
+}
+
+const RENDER_RULES: RenderRules = {
+  link: renderLink,
+  // A link that holds an image or a line break. The default rule opens it without confirmation.
+  blocklink: renderLink,
+  image: ({ key, attributes }) => (
+    <ImageLink key={key} url={String(attributes.src)} description={String(attributes.alt)} />
   ),
   table: (node, children, parents, styles) => (
     <ScrollView key={node.key} horizontal tabIndex={0}>

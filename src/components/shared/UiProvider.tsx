@@ -1,6 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Italic';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
@@ -17,6 +18,7 @@ import { fontFamilies } from '../../theme';
 
 const FONT_ASSETS = {
   [fontFamilies.regular]: Inter_400Regular,
+  [fontFamilies.italic]: Inter_400Regular_Italic,
   [fontFamilies.medium]: Inter_500Medium,
   [fontFamilies.semiBold]: Inter_600SemiBold,
   ...Feather.font,
