@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
-import { linking } from './linking';
+import type { AppLinkingOptions } from './linking';
 import { StackNavigator } from './StackNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { ErrorState, Screen } from '../components/shared';
@@ -14,7 +14,7 @@ import { navigationRef } from '../services/navigation';
 // This must run before the first render, when the splash screen would otherwise hide itself.
 void SplashScreen.preventAutoHideAsync();
 
-export function AppNavigator(): ReactElement | null {
+export function AppNavigator({ linking }: { linking: AppLinkingOptions }): ReactElement | null {
   const { status, reloadSession } = useSession();
   const navigationTheme = useNavigationTheme();
 
@@ -35,10 +35,17 @@ export function AppNavigator(): ReactElement | null {
     );
   }
 
+  const isSignedIn = status === 'signedIn';
+
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      // A launch link stays unread until the user has signed in.
+      linking={isSignedIn ? linking : undefined}
+      theme={navigationTheme}
+    >
       <OverlayProvider>
-        <StackNavigator isSignedIn={status === 'signedIn'} />
+        <StackNavigator isSignedIn={isSignedIn} />
       </OverlayProvider>
     </NavigationContainer>
   );
