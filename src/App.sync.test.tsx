@@ -14,6 +14,8 @@ import {
 import { renderApp, restartApp } from '../dev/testing/renderApp';
 import { dumpStorage, waitForStoredText } from '../dev/testing/storage';
 
+jest.useFakeTimers();
+
 jest.mock('./components/chat/ConversationList', () => ({
   ConversationList: jest.fn(
     jest.requireActual('./components/chat/ConversationList').ConversationList,
@@ -141,6 +143,20 @@ describe('after "Delete all data" on another phone', () => {
     deleteDataOnServer(Date.now() + HOUR_MS);
 
     setOnline(true);
+
+    await screen.findByText('Start a conversation');
+    expect(app.api.rows.messages).toEqual([]);
+  });
+
+  it('a message that is being retried is dropped, though no live update arrived', async () => {
+    const restoreRoute = app.api.intercept('POST /assistant/stream', () => {
+      restoreRoute();
+      deleteDataOnServer(Date.now() + HOUR_MS);
+      throw new Error('Connection reset');
+    });
+
+    await startConversation('Queued on a weak signal');
+    await pressButton('Back');
 
     await screen.findByText('Start a conversation');
     expect(app.api.rows.messages).toEqual([]);

@@ -32,6 +32,7 @@ describe('OutboxDispatcher', () => {
       operations: [operation],
       context: { outbox },
       prepareAttempt: jest.fn(),
+      onAttemptFailed: jest.fn(),
     });
     dispatcher.resume();
   });

@@ -8,6 +8,7 @@ interface DispatcherOptions {
   context: OutboxContext;
   /** Runs before each attempt and may remove entries. A rejection counts as a failed attempt. */
   prepareAttempt: () => Promise<void>;
+  onAttemptFailed: () => void;
 }
 
 /** Sends the oldest waiting entry of each ordering key, and retries with backoff. */
@@ -52,6 +53,7 @@ export class OutboxDispatcher {
       await this.sendEntry(entry.id);
       this.failureCountsByEntryId.delete(entry.id);
     } catch (error) {
+      this.options.onAttemptFailed();
       await this.handleFailure(entry, error);
     } finally {
       this.inFlightKeys.delete(entry.orderingKey);

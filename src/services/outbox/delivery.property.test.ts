@@ -42,6 +42,7 @@ class Simulation {
       operations: [this.operation],
       context: { outbox: this.outbox },
       prepareAttempt: async () => undefined,
+      onAttemptFailed: () => undefined,
     });
     this.setOnline(this.isOnline);
   }

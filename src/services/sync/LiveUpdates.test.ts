@@ -31,7 +31,7 @@ describe('LiveUpdates', () => {
         token: 'secret',
         onUnauthorized,
       },
-      { onReady: jest.fn(), onChange: jest.fn() },
+      { onReady: jest.fn(), onDisconnect: jest.fn(), onChange: jest.fn() },
     );
     liveUpdates.open();
   });

@@ -13,6 +13,8 @@ export interface Change {
 interface LiveUpdateHandlers {
   /** Called on each new connection. Changes made before it were not delivered. */
   onReady: () => void;
+  /** Called when the connection is lost; not for `close`. */
+  onDisconnect: () => void;
   onChange: (change: Change) => void;
 }
 
@@ -66,6 +68,8 @@ export class LiveUpdates {
       return;
     }
     this.socket = null;
+
+    this.handlers.onDisconnect();
 
     if (code === UNAUTHORIZED_CLOSE_CODE) {
       this.connection.onUnauthorized?.();

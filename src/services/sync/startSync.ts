@@ -22,6 +22,8 @@ export function startSync(
     operations: OUTBOX_OPERATIONS,
     context,
     prepareAttempt: () => deletionCheck.run(),
+    // On a weak signal the phone counts as online, but misses the live update for a deletion.
+    onAttemptFailed: () => deletionCheck.invalidate(),
   });
 
   const liveUpdates = new LiveUpdates(connection, {
@@ -29,6 +31,7 @@ export function startSync(
       repeatDeletionCheck();
       void queryClient.invalidateQueries();
     },
+    onDisconnect: () => deletionCheck.invalidate(),
     onChange(change) {
       if (change.resource === 'me') {
         repeatDeletionCheck();
