@@ -1,9 +1,8 @@
-import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { isSameYear } from 'date-fns/isSameYear';
 
+import { getDayStart, toWallClock } from './wallClock';
 import { i18n } from '../i18n';
 import type { RegionalSettings } from '../types/regionalSettings';
 
@@ -78,14 +77,21 @@ export function formatRelativeTime(
   return formatInstant(instant, settings, { day: 'numeric', month: 'short', year });
 }
 
-function getDayOffset(instant: Instant, { timeZone }: RegionalSettings, now: Date): number {
-  return differenceInCalendarDays(instant, now, { in: tz(timeZone) });
+function getDayOffset(instant: Instant, settings: RegionalSettings, now: Date): number {
+  const offsetMs = getLocalDay(instant, settings).getTime() - getLocalDay(now, settings).getTime();
+  return offsetMs / millisecondsInDay;
 }
 
 function getYearOption(
   instant: Instant,
-  { timeZone }: RegionalSettings,
+  settings: RegionalSettings,
   now: Date,
 ): 'numeric' | undefined {
-  return isSameYear(instant, now, { in: tz(timeZone) }) ? undefined : 'numeric';
+  const year = getLocalDay(instant, settings).getUTCFullYear();
+  return year === getLocalDay(now, settings).getUTCFullYear() ? undefined : 'numeric';
+}
+
+/** Returns the calendar day of `instant` in the device's zone, as midnight UTC. */
+function getLocalDay(instant: Instant, { timeZone }: RegionalSettings): Date {
+  return new Date(getDayStart(toWallClock(new Date(instant).getTime(), timeZone)));
 }
