@@ -6,6 +6,8 @@ import { createFakeApi } from '../../dev/api';
 import { seedConversation } from '../../dev/testing/chat';
 import { renderHookWithProviders } from '../../dev/testing/render';
 
+jest.useFakeTimers();
+
 describe('useConversations', () => {
   it.each(['online', 'offline'])(
     'lists the conversation of a new message first while %s',

@@ -6,6 +6,8 @@ import { useReply } from './useReply';
 import { createErrorResponse } from '../../dev/api/responses';
 import { renderHookWithProviders } from '../../dev/testing/render';
 
+jest.useFakeTimers();
+
 const CONVERSATION_ID = 'conversation-1';
 
 function useSpokenQuestion() {

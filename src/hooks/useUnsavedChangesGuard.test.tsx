@@ -5,6 +5,8 @@ import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 import { renderWithProviders } from '../../dev/testing/render';
 import { Button } from '../components/shared';
 
+jest.useFakeTimers();
+
 const Stack = createNativeStackNavigator();
 
 function ListScreen({ navigation }) {

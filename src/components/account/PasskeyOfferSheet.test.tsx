@@ -5,6 +5,8 @@ import { createFakeAdapters } from '../../../dev/adapters';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { claimPasskeyOffer } from '../../services/account/passkeys';
 
+jest.useFakeTimers();
+
 const OFFER_TITLE = 'Sign in faster next time';
 
 function renderOffer() {

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 
 import { ConversationRow } from './ConversationRow';
 import { TEXT_INSET } from './ConversationRow.styles';
@@ -29,9 +29,13 @@ export function ConversationList({ conversations, paging }: ConversationListProp
   const regionalSettings = useRegionalSettings();
   const now = useCurrentTime();
   const showMenu = useConversationMenu();
+  const listRef = useRef<FlashListRef<ListedConversation>>(null);
+
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       testID="conversation-list"
       data={conversations}
       keyExtractor={(conversation) => conversation.id}

@@ -26,7 +26,5 @@ export const useStyles = createUseStyles(({ colors }) => ({
     paddingBottom: INPUT_VERTICAL_PADDING,
     paddingHorizontal: spacing.md,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -35,7 +35,7 @@ function UserMessage({ message }: { message: ChatMessage }): ReactElement {
   return (
     <>
       <Bubble sender="user">
-        <Text selectable color="onAccent">
+        <Text selectable color="onAccent" accessibilityHint={t('message.ownMessage')}>
           {content}
         </Text>
       </Bubble>

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStyles } from './OfflineBanner.styles';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Icon, Text } from '../shared';
 
@@ -10,6 +12,10 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+
+  // Every mounted screen has a banner, and only the visible one is announced.
+  useAnnouncement(isFocused && !isOnline ? t('offline') : null);
 
   if (isOnline) {
     return null;

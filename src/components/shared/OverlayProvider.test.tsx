@@ -4,6 +4,8 @@ import { BackHandler, Platform } from 'react-native';
 import { renderHookWithProviders } from '../../../dev/testing/render';
 import { useOverlays } from '../../contexts/OverlayContext';
 
+jest.useFakeTimers();
+
 const CONFIRMATION = { title: 'Delete it?', message: 'This is final.', confirmLabel: 'Delete' };
 const NAME_REQUEST = { title: 'Rename', label: 'Name', initialValue: 'Old', maxLength: 40 };
 
@@ -67,8 +69,6 @@ describe('requestName', () => {
 });
 
 describe('showOptionMenu', () => {
-  const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
-
   function openMenu(onSelect = jest.fn()) {
     openOverlay('showOptionMenu', {
       title: 'Budget',
@@ -94,10 +94,12 @@ describe('showOptionMenu', () => {
     expect(screen.queryByRole('menuitem')).not.toBeOnTheScreen();
   });
 
-  itOnAndroid('closes on the back button', () => {
+  it("closes on Android's back button", () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     openMenu();
     const [, handleBack] = addListener.mock.lastCall;
+    platform.restore();
 
     act(() => void handleBack());
 

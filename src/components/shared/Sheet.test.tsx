@@ -4,6 +4,8 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { renderWithProviders } from '../../../dev/testing/render';
 
+jest.useFakeTimers();
+
 function Page({ isOpen }) {
   return (
     <>

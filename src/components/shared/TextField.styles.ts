@@ -29,8 +29,6 @@ export const useStyles = createUseStyles(({ colors }) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   filledInput: { minHeight: 48, paddingHorizontal: spacing.md },
   multilineInput: {

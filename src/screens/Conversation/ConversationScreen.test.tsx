@@ -13,6 +13,8 @@ import {
 import { renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { Outbox } from '../../services/outbox/Outbox';
 
+jest.useFakeTimers();
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 async function openConversation(replyFields = {}) {
@@ -181,6 +183,21 @@ describe('ConversationScreen', () => {
       await pressButton(/Cat names/);
 
       expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+    });
+
+    it('does not offer a draft again that was sent after a starter prompt', async () => {
+      await renderApp();
+      await pressButton('New chat');
+      typeDraft('And for a dog?');
+      await pressButton('Give me three names for a cat');
+      await findMessageText(DEFAULT_REPLY_TEXT);
+      await pressButton('Send');
+      await pressButton('Back');
+
+      await pressButton('New chat');
+
+      await screen.findByText(/How can I help/);
+      expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
     });
 
     it('keeps a separate draft for the next new conversation', async () => {

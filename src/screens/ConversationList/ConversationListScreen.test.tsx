@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
 import { pressButton, seedConversation, startConversation } from '../../../dev/testing/chat';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { dumpStorage, waitForStoredText } from '../../../dev/testing/storage';
+
+jest.useFakeTimers();
 
 async function renderList(extraConversationCount = 0) {
   const api = createFakeApi();
@@ -39,6 +42,17 @@ describe('ConversationListScreen', () => {
     await renderApp();
 
     expect(await screen.findByText('Start a conversation')).toBeOnTheScreen();
+  });
+
+  it('opens one conversation for a double tap on New chat', async () => {
+    await renderList();
+    const button = screen.getByRole('button', { name: 'New chat' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await pressButton('Back');
+
+    expect(screen.getByText('Cat names')).toBeOnTheScreen();
   });
 
   it('previews the last message without Markdown', async () => {
@@ -77,6 +91,15 @@ describe('ConversationListScreen', () => {
     act(() => api.publishChange('conversations'));
 
     expect(await screen.findByText('Budget')).toBeOnTheScreen();
+  });
+
+  it('tells screen readers when the phone goes offline', async () => {
+    const { adapters } = await renderList();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    act(() => adapters.connectivity.setIsOnline(false));
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["You're offline"]]);
   });
 
   it('renames a conversation', async () => {

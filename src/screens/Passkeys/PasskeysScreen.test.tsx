@@ -7,6 +7,8 @@ import { createErrorResponse } from '../../../dev/api/responses';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { PasskeyError } from '../../utils/passkeyErrors';
 
+jest.useFakeTimers();
+
 const PASSKEY = {
   id: 'passkey-1',
   name: 'Pixel 8',

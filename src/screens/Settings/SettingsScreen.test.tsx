@@ -1,13 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
 import { buildConversation } from '../../../dev/testing/builders';
+import { pressButton, startConversation } from '../../../dev/testing/chat';
 import { renderApp } from '../../../dev/testing/renderApp';
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+jest.useFakeTimers();
 
 async function renderSettings(options?) {
   const environment = await renderApp(options);
@@ -32,6 +31,18 @@ it('returns to sign-in after Sign out', async () => {
   await confirmAction('Sign out');
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+it('warns that Sign out discards an unsent message', async () => {
+  const { adapters } = await renderApp();
+  act(() => adapters.connectivity.setIsOnline(false));
+  await startConversation('Written offline');
+  await pressButton('Back');
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/^1 change has not been sent yet/)).toBeOnTheScreen();
 });
 
 it('signs out the other phones', async () => {

@@ -5,6 +5,8 @@ import { createErrorResponse } from '../../../dev/api/responses';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { PasskeyError } from '../../utils/passkeyErrors';
 
+jest.useFakeTimers();
+
 function submitEmail(text = 'sam@example.com') {
   fireEvent.changeText(screen.getByLabelText('E-mail address'), text);
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));

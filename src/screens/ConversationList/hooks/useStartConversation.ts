@@ -11,6 +11,9 @@ export function useStartConversation(): () => void {
   const queryClient = useQueryClient();
 
   return () => {
+    // The second press of a double tap would stack another conversation on the first.
+    if (!navigation.isFocused()) return;
+
     const conversationId = randomUUID();
 
     // The conversation is known to be empty, so it opens without a request, offline too.
