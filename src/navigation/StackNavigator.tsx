@@ -21,7 +21,12 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEl
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        // From iOS 26 a swipe anywhere goes back, also one meant for a slider or a mini app.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {isSignedIn ? (
         <>

@@ -6,5 +6,5 @@ export { shadows } from './shadows';
 export { sizes } from './sizes';
 export { spacing } from './spacing';
 export { getToneColors, type Tone } from './tones';
-export { fontFamilies, typography, type TextVariant } from './typography';
-export { useTheme, type Theme } from './useTheme';
+export { fontFamilies, MAX_HEADER_FONT_SCALE, typography, type TextVariant } from './typography';
+export { useTheme } from './useTheme';

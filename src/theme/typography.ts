@@ -20,4 +20,7 @@ export const typography = {
   largeTitle: { fontSize: 26, lineHeight: 32, fontFamily: fontFamilies.semiBold },
 } as const;
 
+/** Keeps a header's title readable beside its buttons on a 320-point screen. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof typography;

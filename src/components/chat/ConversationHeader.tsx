@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useStyles } from './ConversationHeader.styles';
 import { useConversationMenu } from '../../hooks/useConversationMenu';
 import { useConversation } from '../../hooks/useConversations';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { MAX_HEADER_FONT_SCALE } from '../../theme';
 import { BarHeader, BrandMark, IconButton, Text } from '../shared';
 import { AutoSpeakButton } from '../voice/AutoSpeakButton';
 
@@ -19,6 +21,7 @@ export function ConversationHeader({
 }: ConversationHeaderProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const conversation = useConversation(conversationId, { hasMessages });
   const showMenu = useConversationMenu({ onDeleted: () => navigation.goBack() });
@@ -44,8 +47,14 @@ export function ConversationHeader({
 
   return (
     <BarHeader trailing={buttons}>
-      <BrandMark size={36} />
-      <Text role="heading" weight="semiBold" numberOfLines={1} style={styles.title}>
+      {!isLargeText && <BrandMark size={36} />}
+      <Text
+        role="heading"
+        weight="semiBold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.title}
+      >
         {conversation?.title ?? t('newConversation')}
       </Text>
     </BarHeader>

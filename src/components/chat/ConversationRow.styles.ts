@@ -11,6 +11,12 @@ export const useStyles = createUseStyles(() => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   fill: { flex: 1 },
 }));

@@ -2,17 +2,16 @@ import { StyleSheet } from 'react-native';
 
 import { createUseStyles, fontFamilies, radius, spacing, typography } from '../../theme';
 
-const TABLE_COLUMN_WIDTH = 112;
-
-export const useStyles = createUseStyles(() => ({
+export const useStyles = createUseStyles(({ colors }) => ({
   blocks: { gap: spacing.sm },
+  tableCell: { padding: spacing.sm },
+  tableHeaderCell: { backgroundColor: colors.inset },
 }));
 
 /** The keys are react-native-markdown-display's element names. */
 export const useElementStyles = createUseStyles(({ colors }) => {
   const minorHeading = { fontFamily: fontFamilies.semiBold };
   const listMarker = { minWidth: spacing.lg, marginEnd: spacing.sm, color: colors.textSecondary };
-  const tableCell = { width: TABLE_COLUMN_WIDTH, padding: spacing.sm };
   const code = {
     fontFamily: fontFamilies.monospace,
     fontSize: typography.bodySmall.fontSize,
@@ -56,7 +55,6 @@ export const useElementStyles = createUseStyles(({ colors }) => {
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderColor: colors.border,
     },
-    th: { ...tableCell, fontFamily: fontFamilies.semiBold, backgroundColor: colors.inset },
-    td: tableCell,
+    th: { fontFamily: fontFamilies.semiBold },
   };
 });

@@ -7,6 +7,7 @@ import Markdown, {
 } from 'react-native-markdown-display';
 
 import { MarkdownLink } from './MarkdownLink';
+import { MarkdownTableCell } from './MarkdownTableCell';
 import { useElementStyles, useStyles } from './MarkdownText.styles';
 import { markdownParser, splitMarkdownBlocks } from '../../utils/markdown';
 
@@ -15,6 +16,14 @@ function renderLink(node: ASTNode, children: ReactNode): ReactElement {
     <MarkdownLink key={node.key} url={String(node.attributes.href)}>
       {children}
     </MarkdownLink>
+  );
+}
+
+function renderTableCell(node: ASTNode, children: ReactNode, ancestors: ASTNode[]): ReactElement {
+  return (
+    <MarkdownTableCell key={node.key} cell={node} ancestors={ancestors}>
+      {children}
+    </MarkdownTableCell>
   );
 }
 
@@ -41,6 +50,8 @@ const RENDER_RULES: RenderRules = {
       {renderRules.table?.(node, children, parents, styles)}
     </ScrollView>
   ),
+  th: renderTableCell,
+  td: renderTableCell,
 };
 
 // The library recreates all of its views on each render. Rendering block by block limits that to

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useStyles } from './BarHeader.styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { MAX_HEADER_FONT_SCALE } from '../../theme';
 
 const LEADING_ICONS = { back: 'chevron-left', close: 'x' } as const;
 
@@ -46,6 +47,7 @@ export function BarHeader({
             variant="subtitle"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.title}
           >
             {title}

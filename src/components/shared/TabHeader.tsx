@@ -7,9 +7,7 @@ import { IconButton } from './IconButton';
 import { useStyles } from './TabHeader.styles';
 import { Text } from './Text';
 import type { IconName, LabeledAction } from '../../types/controls';
-
-// Keeps the longest word of a title on one line beside two buttons on a 320-point screen.
-const MAX_TITLE_SCALE = 1.4;
+import { MAX_HEADER_FONT_SCALE } from '../../theme';
 
 interface TabHeaderProps {
   title: string;
@@ -26,7 +24,7 @@ export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
       <Text
         role="heading"
         variant="largeTitle"
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.title}
       >
         {title}

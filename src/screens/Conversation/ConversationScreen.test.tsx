@@ -44,7 +44,7 @@ describe('ConversationScreen', () => {
   it("shows the user's text as typed", async () => {
     await openConversation();
 
-    expect(screen.getByText('Name my *kitten*')).toBeOnTheScreen();
+    expect(await findMessageText('Name my *kitten*')).toBeOnTheScreen();
   });
 
   it('sends a starter prompt', async () => {
