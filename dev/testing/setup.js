@@ -1,4 +1,4 @@
-const { configure } = require('@testing-library/react-native');
+const { act, configure } = require('@testing-library/react-native');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -26,6 +26,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// React Native provides these globals, and its Jest preset does not.
+global.requestIdleCallback = (callback) => setTimeout(() => act(callback));
+global.cancelIdleCallback = (timer) => clearTimeout(timer);
 
 require('react-native-reanimated').setUpTests();
 
