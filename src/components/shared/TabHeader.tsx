@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { useStyles } from './TabHeader.styles';
 import { Text } from './Text';
-import type { IconName, LabeledAction } from '../../types/controls';
 import { MAX_HEADER_FONT_SCALE } from '../../theme';
+import type { IconName, LabeledAction } from '../../types/controls';
 
 interface TabHeaderProps {
   title: string;
