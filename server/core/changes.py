@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from itertools import groupby
 from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 from channels import DEFAULT_CHANNEL_LAYER
@@ -58,7 +59,7 @@ async def send_changes(changes: Sequence[Change]) -> None:
         await send_to_sockets(user_id=user_id, event=event)
 
 
-async def send_to_sockets(*, user_id: UUID, event: dict[str, object]) -> None:
+async def send_to_sockets(*, user_id: UUID, event: dict[str, Any]) -> None:
     """Deliver `event` to the user's consumers. A failure is logged, as the write has committed."""
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
