@@ -87,7 +87,8 @@ def _read_values(reminder: Reminder) -> ItemValues:
     timing = Timing(
         start=reminder.due_at, time_zone=reminder.time_zone, recurrence=reminder.recurrence
     )
-    fields = {"text": reminder.text, "is_alarm": reminder.is_alarm, "done": reminder.done}
+    is_done = reminder.done and reminder.recurrence is None
+    fields = {"text": reminder.text, "is_alarm": reminder.is_alarm, "done": is_done}
     return ItemValues(timing.advance_series(timezone.now()), fields)
 
 

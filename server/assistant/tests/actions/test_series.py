@@ -111,3 +111,17 @@ def test_ending_the_repeat_keeps_the_next_occurrence(propose_series_update):
     args = propose_series_update(build_weekly(1), recurrence="none").action["args"]
 
     assert (args["dueAt"], args["recurrence"]) == ("2027-01-11T07:00:00Z", None)
+
+
+def test_series_made_from_a_ticked_reminder_can_be_ticked(
+    user, propose_tool_call, confirm_proposal
+):
+    reminder = ReminderFactory(
+        user=user, due_at=MONDAY_LAST_MONTH_AT_8, recurrence={"frequency": "daily"}, done=True
+    )
+
+    confirm_proposal(
+        propose_tool_call("set_reminder", operation="update", targetId=str(reminder.id), done=True)
+    )
+
+    assert user.reminders.get().completed_through == datetime(2027, 1, 8, 7, tzinfo=UTC)
