@@ -12,7 +12,7 @@ env = environ.Env()
 
 def read_database_settings() -> dict[str, Any]:
     database: dict[str, Any] = env.db_url("DATABASE_URL")
-    database["CONN_HEALTH_CHECKS"] = True
+    database["ENGINE"] = "core.database_backend"
     database["OPTIONS"] = {
         "connect_timeout": 5,
         "pool": {
@@ -21,7 +21,7 @@ def read_database_settings() -> dict[str, Any]:
             "timeout": 10,
             # Ends the backoff, so the next request connects at once. With the default of 300 s,
             # requests keep failing after an outage for up to as long again as it lasted.
-            "reconnect_timeout": 10,
+            "reconnect_timeout": 8,
         },
         **database.get("OPTIONS", {}),
     }

@@ -41,13 +41,18 @@ def smtp_relay():
 
 
 @pytest.fixture
-def environment(database_relay, redis_relay, smtp_relay, fake_llm, tmp_path):
+def pool_size():
+    """With a single connection, a request that holds it during a fault blocks all others."""
+    return 1
+
+
+@pytest.fixture
+def environment(database_relay, redis_relay, smtp_relay, fake_llm, pool_size, tmp_path):
     database = connection.connection.info
     credentials = f"{quote(database.user, safe='')}:{quote(database.password, safe='')}"
     return build_production_environment(
         DATABASE_URL=f"postgres://{credentials}@{database_relay.address}/{database.dbname}",
-        # With a single connection, a request that holds it during a fault blocks all others.
-        DATABASE_POOL_SIZE="1",
+        DATABASE_POOL_SIZE=str(pool_size),
         DATA_DIRECTORY=str(tmp_path),
         EMAIL_URL=f"smtp://{smtp_relay.address}",
         LLM_BASE_URL=fake_llm.base_url,

@@ -4,11 +4,12 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
-from django.db import connection
+from django.db import connection, transaction
 from django.utils import timezone
 
 from assistant.tests.streams import build_reply_body
 from core.tests.concurrency import run_blocked_by
+from core.tests.waiting import wait_until
 from mini_apps.tests.documents import make_document
 from tests.faults import api_calls
 
@@ -19,7 +20,7 @@ LONG_OUTAGE_SECONDS = 17
 
 
 def lock_reminders():
-    connection.cursor().execute("LOCK TABLE schedule_reminder IN SHARE MODE")
+    connection.cursor().execute("LOCK TABLE schedule_reminder")
 
 
 def test_write_that_was_cut_off_returns_503_and_its_repetition_stores_one_row(
@@ -45,6 +46,20 @@ def test_first_request_after_a_long_outage_succeeds(client, database_relay):
         time.sleep(LONG_OUTAGE_SECONDS)
     assert request.result().json()["code"] == "service_unavailable"
 
+    database_relay.restore_connections()
+
+    assert client.get("/me").status_code == 200
+
+
+@pytest.mark.parametrize("pool_size", [10])
+def test_first_request_succeeds_after_a_full_pool_was_cut_off(client, database_relay, pool_size):
+    with ThreadPoolExecutor(pool_size) as executor, transaction.atomic():
+        lock_reminders()
+        for _ in range(pool_size):
+            executor.submit(client.get, "/reminders")
+        wait_until(lambda: database_relay.connection_count == pool_size)
+
+    database_relay.cut_connections()
     database_relay.restore_connections()
 
     assert client.get("/me").status_code == 200
