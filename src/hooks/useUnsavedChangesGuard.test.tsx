@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+import { pressButton } from '../../dev/testing/chat';
 import { renderWithProviders } from '../../dev/testing/render';
 import { Button } from '../components/shared';
 
@@ -21,10 +22,6 @@ function FormScreen({ navigation, route }) {
       <Button label="Save" onPress={() => leaveWithoutPrompt(navigation.goBack)} />
     </>
   );
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openForm(params) {

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../contexts/OverlayContext';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface UnsavedChangesGuard {
   /** Runs `navigate` with the guard switched off, for leaving after a save. */
@@ -11,21 +10,12 @@ interface UnsavedChangesGuard {
 
 /** Asks before the screen is removed by a button, a swipe or Android's back button. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation } = useOverlays();
+  const confirmDiscard = useDiscardConfirmation();
   const isBypassedRef = useRef(false);
 
   async function confirmRemoval(action: NavigationAction): Promise<void> {
-    const canLeave =
-      isBypassedRef.current ||
-      (await requestConfirmation({
-        title: t('unsavedChanges.title'),
-        message: t('unsavedChanges.message'),
-        confirmLabel: t('unsavedChanges.discard'),
-        cancelLabel: t('unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
+    const canLeave = isBypassedRef.current || (await confirmDiscard());
     if (canLeave) navigation.dispatch(action);
   }
 

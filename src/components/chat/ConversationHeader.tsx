@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStyles } from './ConversationHeader.styles';
 import { useConversationMenu } from '../../hooks/useConversationMenu';
 import { useConversation } from '../../hooks/useConversations';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { MAX_HEADER_FONT_SCALE } from '../../theme';
 import { BarHeader, BrandMark, IconButton, Text } from '../shared';
 import { AutoSpeakButton } from '../voice/AutoSpeakButton';
@@ -21,7 +21,7 @@ export function ConversationHeader({
 }: ConversationHeaderProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const conversation = useConversation(conversationId, { hasMessages });
   const showMenu = useConversationMenu({ onDeleted: () => navigation.goBack() });
@@ -47,7 +47,7 @@ export function ConversationHeader({
 
   return (
     <BarHeader trailing={buttons}>
-      {!isLargeText && <BrandMark size={36} />}
+      {!isNarrow && <BrandMark size={36} />}
       <Text
         role="heading"
         weight="semiBold"

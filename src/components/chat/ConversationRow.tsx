@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AVATAR_SIZE, useStyles } from './ConversationRow.styles';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ListedConversation } from '../../services/chat/pendingMessages';
 import { stripMarkdown } from '../../utils/markdown';
 import { truncateText } from '../../utils/truncateText';
@@ -26,7 +26,7 @@ export function ConversationRow({
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
 
   const { title, preview, outboxEntry } = conversation;
   const hasFailed = Boolean(outboxEntry?.error);
@@ -41,8 +41,8 @@ export function ConversationRow({
     >
       <BrandMark size={AVATAR_SIZE} />
       <View style={styles.fill}>
-        <View style={!isLargeText && styles.titleLine}>
-          <Text weight="semiBold" numberOfLines={isLargeText ? 2 : 1} style={styles.title}>
+        <View style={!isNarrow && styles.titleLine}>
+          <Text weight="semiBold" numberOfLines={isNarrow ? 2 : 1} style={styles.title}>
             {title}
           </Text>
           <Text variant="caption" color={hasFailed ? 'error' : 'textSecondary'}>

@@ -8,5 +8,7 @@ export const useStyles = createUseStyles(() => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  stackedAction: { alignItems: 'flex-end', width: '100%', maxWidth: '100%' },
   message: { flex: 1, paddingVertical: spacing.md },
 }));

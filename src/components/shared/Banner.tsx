@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { InlineAction } from './InlineAction';
 import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { getToneColors, useTheme, type Tone } from '../../theme';
 import type { IconName, LabeledAction } from '../../types/controls';
 
@@ -27,15 +28,25 @@ export function Banner({
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = getToneColors(tone);
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(message);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View
+      style={[
+        styles.banner,
+        isNarrow && styles.wrapping,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
       <Icon name={icon} size={18} color={foreground} />
       <Text role="alert" variant="bodySmall" style={styles.message}>
         {message}
       </Text>
-      {action && <InlineAction {...action} color={foreground} />}
+      {action && (
+        <InlineAction {...action} color={foreground} style={isNarrow && styles.stackedAction} />
+      )}
     </View>
   );
 }

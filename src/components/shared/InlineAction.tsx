@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useStyles } from './InlineAction.styles';
 import { SpringPressable } from './SpringPressable';
@@ -8,14 +9,15 @@ import type { LabeledAction } from '../../types/controls';
 
 interface InlineActionProps extends LabeledAction {
   color: ColorName;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The text button at the end of a banner or a toast. */
-export function InlineAction({ label, onPress, color }: InlineActionProps): ReactElement {
+export function InlineAction({ label, onPress, color, style }: InlineActionProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <SpringPressable onPress={() => onPress()} style={styles.action}>
+    <SpringPressable onPress={() => onPress()} style={[styles.action, style]}>
       <Text variant="bodySmall" weight="semiBold" color={color} align="center">
         {label}
       </Text>
