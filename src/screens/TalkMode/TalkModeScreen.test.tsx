@@ -143,6 +143,14 @@ describe('ending', () => {
     expect(adapters.speechRecognition.isListening()).toBe(false);
   });
 
+  it('ends on a tap on the hint that offers it', async () => {
+    await openTalkMode();
+
+    await userEvent.press(await screen.findByText(/or tap the screen to end/));
+
+    await waitForExit();
+  });
+
   it('stops speaking on Close', async () => {
     const { adapters } = await startLongAnswer();
 

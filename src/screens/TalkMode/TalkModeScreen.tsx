@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, ScrollView, type PressableProps } from 'react-native';
 
 import { useTalkMode } from './hooks/useTalkMode';
 import { TalkActionCard } from './TalkActionCard';
@@ -34,16 +34,15 @@ export function TalkModeScreen({
     <Screen edges={['top', 'bottom']}>
       {isActive(state.phase) && <KeepAwake />}
 
-      {/* Screen readers read the content of both exit areas, and use the close button instead. */}
-      <Pressable accessible={false} onPress={endTalk} style={styles.statusArea}>
+      <ExitArea onPress={endTalk} style={styles.statusArea}>
         <TalkStatus state={state} voiceLevel={voiceLevel} hasCard={hasCard} />
-      </Pressable>
+      </ExitArea>
 
       {/* The key returns the scroll position to the top for each new turn. */}
       <ScrollView key={state.replyId} contentContainerStyle={styles.content}>
-        <Pressable accessible={false} onPress={endTalk} style={styles.captionArea}>
+        <ExitArea onPress={endTalk} style={styles.captionArea}>
           <TalkCaptions state={state} showsResponse={!hasCard} />
-        </Pressable>
+        </ExitArea>
 
         {action && (
           <FadeIn style={styles.card}>
@@ -56,9 +55,11 @@ export function TalkModeScreen({
           </FadeIn>
         )}
 
-        <Text variant="caption" color="textSecondary" align="center" style={styles.exitHint}>
-          {state.phase === 'listening' ? t('talkMode.listeningExitHint') : t('talkMode.exitHint')}
-        </Text>
+        <ExitArea onPress={endTalk} style={styles.exitHint}>
+          <Text variant="caption" color="textSecondary" align="center">
+            {state.phase === 'listening' ? t('talkMode.listeningExitHint') : t('talkMode.exitHint')}
+          </Text>
+        </ExitArea>
       </ScrollView>
 
       <TalkControls
@@ -70,6 +71,11 @@ export function TalkModeScreen({
       />
     </Screen>
   );
+}
+
+/** Screen readers read the content, and use the close button instead. */
+function ExitArea(props: PressableProps): ReactElement {
+  return <Pressable {...props} accessible={false} />;
 }
 
 function KeepAwake(): null {
