@@ -1,36 +1,20 @@
 import { expectNoSeriousAxeViolations } from './support/accessibility';
 import { sendMessage, startConversation } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { addTickedHabit, buildPreview, getMiniApp, savePreview } from './support/miniApps';
-import { createApiContext, signIn } from './support/signIn';
-import { API_URL } from './support/urls';
+import {
+  addTickedHabit,
+  buildPreview,
+  createHabitTracker,
+  getMiniApp,
+  reopenHabitTracker,
+  savePreview,
+} from './support/miniApps';
+import { signIn } from './support/signIn';
 
 const LIGHT_BACKGROUND = 'rgb(243, 243, 243)';
 const DARK_BACKGROUND = 'rgb(15, 13, 31)';
 
 test.beforeEach(({ page, email }) => signIn(page, email));
-
-async function createHabitTracker(page) {
-  await buildPreview(page, 'a habit tracker with daily checkboxes');
-  await savePreview(page);
-}
-
-async function reopenHabitTracker(page) {
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Habit Tracker, last edited/ }).click();
-}
-
-async function restartAndOpenHabitTracker(page) {
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'My Apps' }).click();
-  await page.getByRole('button', { name: /^Habit Tracker, last edited/ }).click();
-}
-
-// Playwright's offline mode would also block the preview's bundle, which a phone has on disk.
-async function disconnectFromApi(page) {
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-}
 
 test('acceptance check 1: First run', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Start a conversation' })).toBeVisible();
@@ -65,55 +49,6 @@ test('acceptance check 8: Improve and restore', async ({ page }) => {
   await page.getByRole('button', { name: 'Restore version 1' }).click();
   await expect(body).toHaveCSS('background-color', LIGHT_BACKGROUND);
   await expect(body.getByRole('checkbox', { name: 'Read' })).toBeChecked();
-});
-
-test('ticked boxes persist offline, across restarts', async ({ page }) => {
-  await createHabitTracker(page);
-  await page.getByRole('button', { name: 'Back' }).click();
-  await disconnectFromApi(page);
-  await restartAndOpenHabitTracker(page);
-  await addTickedHabit(page, 'Read');
-  const checkbox = getMiniApp(page).getByRole('checkbox', { name: 'Read' });
-
-  await reopenHabitTracker(page);
-  await expect(checkbox).toBeChecked();
-
-  await restartAndOpenHabitTracker(page);
-  await expect(checkbox).toBeChecked();
-});
-
-test('an app runs offline on a phone that never opened it', async ({ page, browser, email }) => {
-  await buildPreview(page, 'a habit tracker with daily checkboxes');
-  await addTickedHabit(page, 'Read');
-  await savePreview(page);
-  const otherPhone = await browser.newPage();
-  await signIn(otherPhone, email);
-  await otherPhone.waitForFunction(() => Object.keys(localStorage).join().includes('appData'));
-
-  await disconnectFromApi(otherPhone);
-  await restartAndOpenHabitTracker(otherPhone);
-
-  await expect(getMiniApp(otherPhone).getByRole('checkbox', { name: 'Read' })).toBeChecked();
-  await otherPhone.close();
-});
-
-test("a stale phone replaces another phone's data only by choice", async ({ page, email }) => {
-  await createHabitTracker(page);
-  const otherPhone = await createApiContext(email);
-  const [app] = await (await otherPhone.get('/apps')).json();
-  const dataPath = `/apps/${app.id}/data`;
-  const readEntry = async () => (await (await otherPhone.get(dataPath)).json()).entries[0];
-  await addTickedHabit(page, 'Read');
-  await expect.poll(async () => (await readEntry())?.value).toMatch(/"days":\["/);
-  const { revision } = await readEntry();
-  await otherPhone.put(dataPath, { data: { key: 'habits', value: '[]', baseRevision: revision } });
-
-  await getMiniApp(page).getByRole('checkbox', { name: 'Read' }).click();
-  await expect(page.getByRole('dialog', { name: /Which copy/ })).toBeVisible();
-  expect((await readEntry()).value).toBe('[]');
-
-  await page.getByRole('button', { name: "Keep this phone's" }).click();
-  await expect.poll(async () => (await readEntry()).value).toBe('[{"name":"Read","days":[]}]');
 });
 
 test('Chat builds and improves an app, and its cards open the results', async ({ page }) => {

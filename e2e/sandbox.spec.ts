@@ -27,7 +27,10 @@ function getListenerUrl(path) {
 /** Loads the document as a phone's WebView does: as the top page, beside the native bridge. */
 async function runInSandbox(page, body, storedValues = {}) {
   const messages = [];
-  await page.exposeFunction('recordMessage', (data) => messages.push(JSON.parse(data)));
+  await page.exposeFunction('recordMessage', (data) => {
+    const message = JSON.parse(data);
+    if (message.type !== 'hostStart') messages.push(message);
+  });
 
   const html = buildSandboxDocument({
     appHtml: `<!doctype html><html><body>${body}</body></html>`,

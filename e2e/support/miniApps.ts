@@ -25,3 +25,13 @@ export async function addTickedHabit(page: Page, name: string) {
   await miniApp.getByRole('checkbox', { name }).click();
   await expect(miniApp.getByRole('checkbox', { name })).toBeChecked();
 }
+
+export async function createHabitTracker(page: Page) {
+  await buildPreview(page, 'a habit tracker with daily checkboxes');
+  await savePreview(page);
+}
+
+export async function reopenHabitTracker(page: Page) {
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Habit Tracker, last edited/ }).click();
+}

@@ -45,6 +45,8 @@ export function NativeSandboxView({
       allowsLinkPreview={false}
       dataDetectorTypes={NO_DATA_DETECTORS}
       geolocationEnabled={false}
+      // By default, showing any window resets the status bar to its style at mount.
+      autoManageStatusBarEnabled={false}
       bounces={false}
       overScrollMode="never"
       style={styles.webView}

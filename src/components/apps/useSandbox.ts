@@ -38,6 +38,7 @@ export function useSandbox({ appHtml, title, initialValues, onWrite }: SandboxOp
   }
 
   const valuesRef = useRef(initialValues);
+  const startedMountRef = useRef<SandboxMount>(null);
   const [mount, setMount] = useState(() => createMount(initialValues));
   const [failure, setFailure] = useState<SandboxFailure | null>(null);
 
@@ -57,10 +58,21 @@ export function useSandbox({ appHtml, title, initialValues, onWrite }: SandboxOp
     onWrite(write, values);
   }
 
+  // A WebView that loads its document again runs the app with the data embedded at mount, and the
+  // app's next write would replace everything entered since.
+  function handleHostStart(): void {
+    if (startedMountRef.current === mount) {
+      reloadApp();
+    }
+    startedMountRef.current = mount;
+  }
+
   function handleMessage(data: string): void {
     const message = parseSandboxMessage(data, mount.token);
     if (message?.type === 'write') {
       handleWrite({ key: message.key, value: message.value });
+    } else if (message?.type === 'hostStart') {
+      handleHostStart();
     } else if (message) {
       setFailure(message);
     }
