@@ -175,5 +175,5 @@ it('marks the app in My Apps while a conflict is open', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Needs a look')).toBeOnTheScreen();
+  expect(await screen.findByText('Not synced')).toBeOnTheScreen();
 });
