@@ -12,8 +12,8 @@ import { useOverlays } from '../contexts/OverlayContext';
 import { useUserStore } from '../contexts/UserStoreProvider';
 import { getErrorMessage } from '../i18n/errorMessage';
 import { cancelBuild, createBuild } from '../services/api/generated';
-import { appsQuery } from '../services/apps';
-import { openBuildsQuery, storeBuild } from '../services/builds';
+import { appsQuery } from '../services/miniApps/apps';
+import { openBuildsQuery, storeBuild } from '../services/miniApps/builds';
 import type { Build, BuildDetail, ImprovementBuildRequest, NewAppBuildRequest } from '../types/api';
 import { isBuildRunning } from '../utils/buildStages';
 

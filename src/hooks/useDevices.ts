@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../contexts/OverlayContext';
 import { useUserStore } from '../contexts/UserStoreProvider';
 import { getErrorMessage } from '../i18n/errorMessage';
-import { devicesQuery, fetchDevicesFromHub, runDeviceCommand } from '../services/devices';
 import { playHaptic } from '../services/haptics';
+import { devicesQuery, fetchDevicesFromHub, runDeviceCommand } from '../services/home/devices';
 import type { DeviceList } from '../types/api';
 import type { DeviceCommand } from '../types/devices';
 

@@ -7,8 +7,8 @@ import {
 import { useEffect } from 'react';
 
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { devicesQuery } from '../services/devices';
-import { deleteHomeLink, homeLinkQuery, saveHomeLink } from '../services/homeLink';
+import { devicesQuery } from '../services/home/devices';
+import { deleteHomeLink, homeLinkQuery, saveHomeLink } from '../services/home/homeLink';
 import type { HomeLinkLookup, HubCredentialsRequest } from '../types/api';
 
 export function useHomeLink(): UseQueryResult<HomeLinkLookup> {

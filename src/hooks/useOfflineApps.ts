@@ -2,8 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useUserStore } from '../contexts/UserStoreProvider';
-import { appsQuery } from '../services/apps';
-import { refreshOfflineApps } from '../services/offlineApps';
+import { appsQuery } from '../services/miniApps/apps';
+import { refreshOfflineApps } from '../services/miniApps/offlineApps';
 import type { MiniApp } from '../types/api';
 
 /** Keeps every saved app runnable offline. A failed download resumes after the next list fetch. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStyles } from './BuildLink.styles';
 import { hasErrorCode } from '../../services/api/ApiError';
-import { createBuildQuery } from '../../services/builds';
+import { createBuildQuery } from '../../services/miniApps/builds';
 import { isBuildSaved } from '../../utils/buildStages';
 import { ActionLink } from '../actions/ActionLink';
 import { Text } from '../shared';

@@ -9,7 +9,7 @@ import { ProgressStep } from './ProgressStep';
 import { BarHeader, ErrorState, Screen, SkeletonRows } from '../../components/shared';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { hasErrorCode } from '../../services/api/ApiError';
-import { createBuildQuery } from '../../services/builds';
+import { createBuildQuery } from '../../services/miniApps/builds';
 import type { AppStackScreenProps } from '../../types/navigation';
 import { isBuildRunning } from '../../utils/buildStages';
 

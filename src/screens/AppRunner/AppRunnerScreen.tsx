@@ -15,7 +15,7 @@ import {
 } from '../../components/shared';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { hasErrorCode } from '../../services/api/ApiError';
-import { createAppDataQuery, createAppQuery } from '../../services/apps';
+import { createAppDataQuery, createAppQuery } from '../../services/miniApps/apps';
 import { openTab } from '../../services/navigation';
 import { radius } from '../../theme';
 import type { AppStackScreenProps } from '../../types/navigation';

@@ -6,7 +6,7 @@ import { useStyles } from './AppRunner.styles';
 import { Banner, Button, Sheet, Text } from '../../components/shared';
 import { useUserStore } from '../../contexts/UserStoreProvider';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { keepLocalCopy, keepRemoteCopy } from '../../services/appDataConflicts';
+import { keepLocalCopy, keepRemoteCopy } from '../../services/miniApps/appDataConflicts';
 
 interface ConflictChoiceProps {
   appId: string;

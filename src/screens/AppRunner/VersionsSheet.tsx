@@ -18,7 +18,7 @@ import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useRegionalSettings } from '../../hooks/useRegionalSettings';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { restoreAppVersion } from '../../services/api/generated';
-import { createVersionsQuery, storeEditedApp } from '../../services/apps';
+import { createVersionsQuery, storeEditedApp } from '../../services/miniApps/apps';
 import type { AppVersion, MiniApp } from '../../types/api';
 import { formatDate, formatTime } from '../../utils/dateFormat';
 

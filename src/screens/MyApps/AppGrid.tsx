@@ -13,7 +13,7 @@ import { useOpenBuilds } from '../../hooks/useBuilds';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { appsQuery } from '../../services/apps';
+import { appsQuery } from '../../services/miniApps/apps';
 
 const SKELETON_CARD_COUNT = 4;
 

@@ -3,8 +3,8 @@ import type { AppData } from '../../types/api';
 import type { AppDataWrite } from '../../types/appData';
 import { hasErrorCode } from '../api/ApiError';
 import { writeAppData } from '../api/generated';
-import { createAppDataQuery } from '../apps';
 import type { Cache } from '../Cache';
+import { createAppDataQuery } from '../miniApps/apps';
 
 export const appDataWriteOperation: OutboxOperation<AppDataWrite> = {
   type: 'writeAppData',

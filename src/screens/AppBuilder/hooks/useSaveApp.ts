@@ -2,9 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useUserStore } from '../../../contexts/UserStoreProvider';
 import { saveApp } from '../../../services/api/generated';
-import { storeEditedApp } from '../../../services/apps';
-import { storeBuild } from '../../../services/builds';
 import { playHaptic } from '../../../services/haptics';
+import { storeEditedApp } from '../../../services/miniApps/apps';
+import { storeBuild } from '../../../services/miniApps/builds';
 import type { BuildDetail, MiniAppDetail } from '../../../types/api';
 import type { StoredValues } from '../../../utils/sandbox/storedValues';
 

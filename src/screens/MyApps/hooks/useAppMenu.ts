@@ -6,7 +6,7 @@ import { useOverlays } from '../../../contexts/OverlayContext';
 import { useUserStore } from '../../../contexts/UserStoreProvider';
 import { getErrorMessage } from '../../../i18n/errorMessage';
 import { deleteApp, renameApp } from '../../../services/api/generated';
-import { appsQuery, storeEditedApp } from '../../../services/apps';
+import { appsQuery, storeEditedApp } from '../../../services/miniApps/apps';
 import type { MiniApp } from '../../../types/api';
 
 /** Returns the function that offers Rename and Delete for an app. */

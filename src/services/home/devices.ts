@@ -1,10 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { listDevices, refreshDevices, sendDeviceCommand } from './api/generated';
-import type { Cache } from './Cache';
+import { listDevices, refreshDevices, sendDeviceCommand } from '../api/generated';
+import type { Cache } from '../Cache';
 import { homeLinkQuery } from './homeLink';
-import type { DeviceCommandResult } from '../types/api';
-import type { DeviceCommand } from '../types/devices';
+import type { DeviceCommandResult } from '../../types/api';
+import type { DeviceCommand } from '../../types/devices';
 
 /** The list that the server has stored. Reading it does not call the hub. */
 export const devicesQuery = queryOptions({

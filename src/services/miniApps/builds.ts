@@ -1,11 +1,11 @@
 import { onlineManager, queryOptions } from '@tanstack/react-query';
 
-import { hasErrorCode } from './api/ApiError';
-import { getBuild, listBuilds } from './api/generated';
-import type { Cache } from './Cache';
-import type { QueryDefinition } from './queryClient';
-import type { Build, BuildDetail } from '../types/api';
-import { isBuildRunning, isBuildSaved } from '../utils/buildStages';
+import type { Build, BuildDetail } from '../../types/api';
+import { isBuildRunning, isBuildSaved } from '../../utils/buildStages';
+import { hasErrorCode } from '../api/ApiError';
+import { getBuild, listBuilds } from '../api/generated';
+import type { Cache } from '../Cache';
+import type { QueryDefinition } from '../queryClient';
 
 // Live updates announce that a build has ended, but not its progress.
 const POLL_INTERVAL_MS = 1000;

@@ -1,11 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { getApp, getAppData } from './api/generated';
 import { createAppDataQuery, createAppQuery } from './apps';
-import type { Cache } from './Cache';
-import { appDataWriteOperation } from './outbox/appDataOperations';
-import type { Outbox } from './outbox/Outbox';
-import type { AppData, MiniApp } from '../types/api';
+import type { AppData, MiniApp } from '../../types/api';
+import { getApp, getAppData } from '../api/generated';
+import type { Cache } from '../Cache';
+import { appDataWriteOperation } from '../outbox/appDataOperations';
+import type { Outbox } from '../outbox/Outbox';
 
 // The list rows as they were at each app's last download. Comparing with them finds the outdated
 // apps without reading up to 65 MB of cached HTML and data.

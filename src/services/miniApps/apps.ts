@@ -1,9 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { getApp, getAppData, listApps, listAppVersions } from './api/generated';
-import type { Cache } from './Cache';
-import type { QueryDefinition } from './queryClient';
-import type { AppData, AppVersion, MiniAppDetail } from '../types/api';
+import type { AppData, AppVersion, MiniAppDetail } from '../../types/api';
+import { getApp, getAppData, listApps, listAppVersions } from '../api/generated';
+import type { Cache } from '../Cache';
+import type { QueryDefinition } from '../queryClient';
 
 export const appsQuery = queryOptions({
   queryKey: ['apps'],

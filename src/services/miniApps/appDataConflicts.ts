@@ -1,9 +1,9 @@
-import type { Cache } from './Cache';
+import type { Cache } from '../Cache';
 import { downloadAppData } from './offlineApps';
-import { appDataWriteOperation, isConflict } from './outbox/appDataOperations';
-import type { Outbox } from './outbox/Outbox';
-import type { OutboxEntry } from './outbox/types';
-import type { AppDataWrite } from '../types/appData';
+import type { AppDataWrite } from '../../types/appData';
+import { appDataWriteOperation, isConflict } from '../outbox/appDataOperations';
+import type { Outbox } from '../outbox/Outbox';
+import type { OutboxEntry } from '../outbox/types';
 
 /** Sends the conflicting writes again, on top of the server's current revisions. */
 export async function keepLocalCopy(cache: Cache, outbox: Outbox, appId: string): Promise<void> {

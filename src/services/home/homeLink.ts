@@ -1,8 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { getHomeLink, linkHub, unlinkHub } from './api/generated';
-import type { Cache } from './Cache';
-import type { HubCredentialsRequest } from '../types/api';
+import type { HubCredentialsRequest } from '../../types/api';
+import { getHomeLink, linkHub, unlinkHub } from '../api/generated';
+import type { Cache } from '../Cache';
 
 export const homeLinkQuery = queryOptions({
   queryKey: ['homeLink'],
