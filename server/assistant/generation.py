@@ -1,5 +1,6 @@
 import asyncio
 import logging
+import time
 from collections.abc import AsyncIterator
 from contextlib import aclosing
 
@@ -7,6 +8,7 @@ from django.db import Error as DatabaseError
 from django.http import Http404
 
 from assistant.answers import store_completion
+from assistant.progress_saver import ProgressSaver
 from assistant.stream_events import (
     KEEP_ALIVE_COMMENT,
     encode_delta_event,
@@ -18,7 +20,7 @@ from assistant.types import RequestContext
 from conversations.models import MAX_CONTENT_LENGTH, Message
 from conversations.selectors import get_message
 from conversations.services.conversations import list_message_changes
-from conversations.services.replies import fail_reply, save_reply_progress
+from conversations.services.replies import fail_reply
 from core.changes import send_changes
 from core.database import run_in_database_thread
 from core.errors import ApplicationError
@@ -29,7 +31,6 @@ from llm.types import CompletionEnd, CompletionRequest, FinishReason
 logger = logging.getLogger(__name__)
 
 DELTA_INTERVAL_SECONDS = 0.1
-SAVE_INTERVAL_SECONDS = 2
 GENERATION_TIMEOUT_SECONDS = 300
 
 
@@ -50,9 +51,9 @@ class ReplyGeneration:
         while event := await self._events.get():
             yield event
 
-    async def generate_reply(self, client: LlmClient) -> None:
+    async def generate_reply(self, client: LlmClient, saver: ProgressSaver) -> None:
         try:
-            final_event = encode_end_event(await self._generate_and_store(client))
+            final_event = encode_end_event(await self._generate_and_store(client, saver))
         except Http404:
             final_event = encode_error_event("not_found")
         except LlmError as error:
@@ -67,7 +68,7 @@ class ReplyGeneration:
         self._events.put_nowait(final_event)
         self._events.put_nowait(None)
 
-    async def _generate_and_store(self, client: LlmClient) -> Message:
+    async def _generate_and_store(self, client: LlmClient, saver: ProgressSaver) -> Message:
         """Return the finished or stopped reply. Raise Http404 if it was replaced or deleted."""
         user = self._context.user
         completion = asyncio.create_task(self._read_completion(client))
@@ -77,7 +78,7 @@ class ReplyGeneration:
                 list_message_changes(user_id=user.id, conversation_id=self._reply.conversation_id)
             )
             async with asyncio.timeout(GENERATION_TIMEOUT_SECONDS):
-                end = await self._save_until_done(completion)
+                end = await self._save_until_done(completion, saver)
         except TimeoutError as error:
             raise LlmError(f"completion exceeded {GENERATION_TIMEOUT_SECONDS} s") from error
         finally:
@@ -102,25 +103,23 @@ class ReplyGeneration:
                     break
 
                 # Tokens that arrive during the pause are parsed and sent as one delta.
-                await asyncio.sleep(DELTA_INTERVAL_SECONDS)
+                await _wait_for_next_interval()
 
         return CompletionEnd(FinishReason.LENGTH)
 
     async def _save_until_done(
-        self, completion: asyncio.Task[CompletionEnd]
+        self, completion: asyncio.Task[CompletionEnd], saver: ProgressSaver
     ) -> CompletionEnd | None:
         """Save the text periodically. Return None once the row is no longer streaming."""
         while True:
-            await asyncio.wait([completion], timeout=SAVE_INTERVAL_SECONDS)
+            save = saver.schedule_save(self._reply.id, lambda: self._text)
+            await asyncio.wait([completion, save], return_when=asyncio.FIRST_COMPLETED)
             if completion.done():
                 return completion.result()
+            if self._reply.id not in save.result():
+                return None
 
             self._events.put_nowait(KEEP_ALIVE_COMMENT)
-            is_streaming = await run_in_database_thread(
-                save_reply_progress, reply=self._reply, content=self._text
-            )
-            if not is_streaming:
-                return None
 
     async def _store_failure(self) -> None:
         try:
@@ -129,3 +128,13 @@ class ReplyGeneration:
             )
         except DatabaseError:
             logger.exception("Reply %s stays streaming until it is stale", self._reply.id)
+
+
+async def _wait_for_next_interval() -> None:
+    """Sleep until a multiple of DELTA_INTERVAL_SECONDS, at which every stream resumes.
+
+    The event loop then takes the GIL from the view threads once, instead of once per stream.
+    """
+    now = time.monotonic()
+    next_interval_index = round(now / DELTA_INTERVAL_SECONDS) + 1
+    await asyncio.sleep(next_interval_index * DELTA_INTERVAL_SECONDS - now)

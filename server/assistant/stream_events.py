@@ -6,6 +6,8 @@ from conversations.models import Message
 from conversations.serializers import MessageSerializer
 
 KEEP_ALIVE_COMMENT = b":\n\n"
+# Shared, because a new serializer spends longer building its fields than serializing a message.
+MESSAGE_SERIALIZER = MessageSerializer()
 
 
 def encode_start_event() -> bytes:
@@ -17,7 +19,7 @@ def encode_delta_event(text: str) -> bytes:
 
 
 def encode_end_event(reply: Message) -> bytes:
-    return _encode_event({"type": "end", "message": MessageSerializer(reply).data})
+    return _encode_event({"type": "end", "message": MESSAGE_SERIALIZER.to_representation(reply)})
 
 
 def encode_error_event(code: str) -> bytes:

@@ -32,7 +32,7 @@ def llm_resumed():
 @pytest.fixture
 async def events(fake_llm, llm_resumed, body, headers, monkeypatch):
     """The reply's events. The request is sent when the first one is read."""
-    monkeypatch.setattr("assistant.generation.SAVE_INTERVAL_SECONDS", 0.02)
+    monkeypatch.setattr("assistant.progress_saver.SAVE_INTERVAL_SECONDS", 0.02)
     yield stream_reply_events(body, headers)
     llm_resumed.set()
     await generation_runner.shut_down()

@@ -1,8 +1,10 @@
 """Writes to a streaming reply. Each is conditional, so the first one to end the reply wins."""
 
+from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
+from django.db import transaction
 from django.utils import timezone
 
 from accounts.services.quota import refund_quota
@@ -10,9 +12,20 @@ from conversations.models import STALE_REPLY_TIMEOUT, Message, MessageStatus
 from conversations.services.conversations import publish_message_changes
 
 
-def save_reply_progress(*, reply: Message, content: str) -> bool:
-    """Return False if the reply has been stopped, replaced or deleted."""
-    return _update_if_streaming(reply, content=content)
+@transaction.atomic
+def save_reply_progress(*, contents_by_id: Mapping[UUID, str]) -> set[UUID]:
+    """Return the ids of the replies that have not been ended, replaced or deleted."""
+    streaming_ids = Message.objects.filter(
+        id__in=contents_by_id.keys(), status=MessageStatus.STREAMING
+    ).values_list("id", flat=True)
+
+    # A locked row is being ended or deleted. Waiting for it would delay other users' replies.
+    replies = [
+        Message(id=reply_id, content=contents_by_id[reply_id], updated_at=timezone.now())
+        for reply_id in streaming_ids.select_for_update(skip_locked=True)
+    ]
+    Message.objects.bulk_update(replies, ["content", "updated_at"])
+    return set(streaming_ids)
 
 
 def complete_reply(
@@ -40,17 +53,11 @@ def fail_stale_replies() -> None:
 
 
 def _end_reply(user_id: UUID, reply: Message, **changes: object) -> bool:
-    is_updated = _update_if_streaming(reply, **changes)
-    if is_updated:
-        publish_message_changes(user_id=user_id, conversation_id=reply.conversation_id)
-    return is_updated
-
-
-def _update_if_streaming(reply: Message, **changes: object) -> bool:
     streaming_rows = Message.objects.filter(id=reply.id, status=MessageStatus.STREAMING)
     if not streaming_rows.update(updated_at=timezone.now(), **changes):
         return False
 
     for field_name, value in changes.items():
         setattr(reply, field_name, value)
+    publish_message_changes(user_id=user_id, conversation_id=reply.conversation_id)
     return True
