@@ -9,6 +9,8 @@ import { renderHookWithProviders } from '../../dev/testing/render';
 import { useUserStore } from '../contexts/UserStoreProvider';
 import { appDataWriteOperation } from '../services/outbox/appDataOperations';
 
+jest.useFakeTimers();
+
 let api;
 let app;
 let phone;

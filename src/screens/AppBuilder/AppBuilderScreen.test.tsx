@@ -6,6 +6,8 @@ import { buildAppBuild } from '../../../dev/testing/appBuilders';
 import { pressButton } from '../../../dev/testing/chat';
 import { getSandboxProps, postSandboxMessage, renderMyApps } from '../../../dev/testing/miniApps';
 
+jest.useFakeTimers();
+
 const DESCRIPTION_LABEL = 'What should your app do?';
 
 async function openForm(description) {

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/api';
 import { buildApp, buildVersion } from '../../../dev/testing/appBuilders';
 import { pressButton } from '../../../dev/testing/chat';
 import { getSandboxProps, openSavedApp, postSandboxMessage } from '../../../dev/testing/miniApps';
+
+jest.useFakeTimers();
 
 let api;
 let app;
@@ -82,8 +84,7 @@ it('runs a restored version', async () => {
   await pressButton('Versions');
   await pressButton('Restore version 2');
 
-  await screen.findByRole('button', { name: 'Improve' });
-  expect(getSandboxProps().html).toContain('Dark habits');
+  await waitFor(() => expect(getSandboxProps().html).toContain('Dark habits'));
 });
 
 it('says so when another phone deletes the app', async () => {

@@ -7,6 +7,8 @@ import { pressButton } from '../../../dev/testing/chat';
 import { getSandboxProps, openSavedApp, postSandboxMessage } from '../../../dev/testing/miniApps';
 import { MAX_DATA_BYTE_COUNT } from '../../config/miniAppLimits';
 
+jest.useFakeTimers();
+
 let api;
 let app;
 let phone;
@@ -100,6 +102,15 @@ it('restarts with the current data after the system ends the web process', async
   await writeHabit('Running');
 
   act(() => getSandboxProps().onTerminate());
+
+  expect(getSandboxProps().html).toContain('Running');
+});
+
+it('restarts with the current data when the document loads a second time', async () => {
+  await postSandboxMessage({ type: 'hostStart' });
+  await writeHabit('Running');
+
+  await postSandboxMessage({ type: 'hostStart' });
 
   expect(getSandboxProps().html).toContain('Running');
 });

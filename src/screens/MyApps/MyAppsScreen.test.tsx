@@ -6,6 +6,8 @@ import { buildApp, buildAppBuild } from '../../../dev/testing/appBuilders';
 import { pressButton } from '../../../dev/testing/chat';
 import { renderMyApps } from '../../../dev/testing/miniApps';
 
+jest.useFakeTimers();
+
 async function chooseMenuOption(name) {
   const api = createFakeApi();
   api.rows.apps.push(buildApp());

@@ -5,6 +5,8 @@ import { createErrorResponse } from '../../../dev/api/responses';
 import { buildDevice } from '../../../dev/testing/homeBuilders';
 import { renderWithProviders } from '../../../dev/testing/render';
 
+jest.useFakeTimers();
+
 async function submitCredentials(address: string, token: string) {
   fireEvent.changeText(await screen.findByLabelText('Hub address'), address);
   fireEvent.changeText(screen.getByLabelText('Access token'), token);

@@ -6,9 +6,12 @@ import { RefreshControl } from 'react-native';
 import { SmartHomeScreen } from './SmartHomeScreen';
 import { createFakeApi } from '../../../dev/api';
 import { createErrorResponse } from '../../../dev/api/responses';
+import { pressButton } from '../../../dev/testing/chat';
 import { buildDevice, buildHomeLink } from '../../../dev/testing/homeBuilders';
 import { renderWithProviders } from '../../../dev/testing/render';
 import type { HomeLink } from '../../types/api';
+
+jest.useFakeTimers();
 
 const LIGHT = buildDevice({ name: 'Kitchen light', isDimmable: true });
 const GARAGE_DOOR = buildDevice({
@@ -36,10 +39,6 @@ async function renderDevices(devices = [LIGHT]) {
 
 function listRequestBodies(api: ReturnType<typeof createFakeApi>, path: string) {
   return api.requests.filter((request) => request.path === path).map(({ body }) => body);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('list', () => {
@@ -131,6 +130,16 @@ describe('tiles', () => {
 
     await waitFor(() => expect(api.rows.devices[0]?.brightness).toBe(102));
     expect(await screen.findByText('On · 40%')).toBeOnTheScreen();
+  });
+
+  it('shows "Off" while the slider is held at zero', async () => {
+    await renderDevices([{ ...LIGHT, state: 'on', brightness: 255 }]);
+    const slider = screen.getByLabelText('Brightness of Kitchen light');
+
+    fireEvent(slider, 'slidingStart');
+    fireEvent(slider, 'valueChange', 0);
+
+    expect(screen.getByText('Off')).toBeOnTheScreen();
   });
 
   it('shows an unavailable light without a switch', async () => {
