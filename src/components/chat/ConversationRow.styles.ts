@@ -11,12 +11,6 @@ export const useStyles = createUseStyles(() => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  titleLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 }));

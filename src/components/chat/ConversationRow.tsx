@@ -42,7 +42,7 @@ export function ConversationRow({
       <BrandMark size={AVATAR_SIZE} />
       <View style={styles.fill}>
         <View style={!isNarrow && styles.titleLine}>
-          <Text weight="semiBold" numberOfLines={isNarrow ? 2 : 1} style={styles.title}>
+          <Text weight="semiBold" numberOfLines={isNarrow ? 2 : 1} style={!isNarrow && styles.fill}>
             {title}
           </Text>
           <Text variant="caption" color={hasFailed ? 'error' : 'textSecondary'}>
@@ -50,7 +50,7 @@ export function ConversationRow({
           </Text>
         </View>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-          {stripMarkdown(truncateText(preview, MAX_PREVIEW_LENGTH))}
+          {stripMarkdown(truncateText(preview, MAX_PREVIEW_LENGTH)) || t('list.noReply')}
         </Text>
       </View>
     </SpringPressable>

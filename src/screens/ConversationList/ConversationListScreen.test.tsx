@@ -61,6 +61,15 @@ describe('ConversationListScreen', () => {
     expect(screen.getByText('Try Miso.')).toBeOnTheScreen();
   });
 
+  it('previews a reply without text as "No reply yet"', async () => {
+    const api = createFakeApi();
+    seedConversation(api, 'Cat names', ['Name my kitten', '']);
+
+    await renderApp({ api });
+
+    expect(await screen.findByText('No reply yet')).toBeOnTheScreen();
+  });
+
   it('titles a new conversation with the first 80 characters of its message', async () => {
     await renderList();
 
