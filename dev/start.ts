@@ -1,10 +1,10 @@
-import { DEVELOPMENT_API_PORT } from '../src/config/apiUrl';
 import { startStandInServers } from './servers';
 import { HUB_TOKEN_PREFIX } from './servers/hub/app';
 import { getDatabaseUrl, getStandInVariables, loadEnvironmentFile } from './stack/environment';
 import { getPorts } from './stack/ports';
 import { runUntilFirstExit } from './stack/processes';
 import { checkServerPackages, getServerCommands, prepareDatabase } from './stack/server';
+import { DEVELOPMENT_API_PORT } from '../src/config/apiUrl';
 
 loadEnvironmentFile();
 
