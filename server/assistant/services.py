@@ -1,7 +1,5 @@
 from collections.abc import AsyncIterator
 
-from asgiref.sync import async_to_sync
-
 from assistant.answers import store_intent
 from assistant.generation import ReplyGeneration
 from assistant.generation_runner import generation_runner
@@ -11,6 +9,7 @@ from assistant.stream_events import encode_end_event, encode_start_event
 from assistant.types import InputMode, RequestContext
 from conversations.models import Message
 from conversations.services.turns import RepeatedTurn, TurnRequest, start_turn
+from core.background_loop import background_loop
 
 
 def start_reply(
@@ -31,7 +30,7 @@ def start_reply(
         context_sections=describe_context(context, text=text),
     )
     generation = ReplyGeneration(reply=turn.reply, request=request, context=context)
-    async_to_sync(generation_runner.start_generation)(generation)
+    background_loop.run_function(generation_runner.start_generation, generation)
     return generation.stream_events()
 
 

@@ -1,8 +1,8 @@
 import asyncio
 import json
-from collections.abc import AsyncGenerator
+from collections.abc import AsyncGenerator, Awaitable
 from http import HTTPStatus
-from typing import Any, Self
+from typing import Any, Self, TypeVar
 
 import aiohttp
 from django.conf import settings
@@ -21,6 +21,8 @@ from llm.types import CompletionEnd, CompletionRequest, FinishReason, TextDelta
 CONNECT_TIMEOUT_SECONDS = 10
 MAX_ERROR_BODY_BYTES = 64 * 1024
 
+T = TypeVar("T")
+
 
 class _PromptFilteredError(Exception):
     """The provider's content filter rejected the prompt."""
@@ -35,9 +37,8 @@ class LlmClient:
             connector=aiohttp.TCPConnector(limit=0),
             cookie_jar=aiohttp.DummyCookieJar(),
             headers={"Authorization": f"Bearer {settings.LLM_API_KEY}"},
-            timeout=aiohttp.ClientTimeout(
-                connect=CONNECT_TIMEOUT_SECONDS, sock_read=settings.LLM_READ_TIMEOUT_SECONDS
-            ),
+            # `sock_read` would restart a timer for every token, so each wait has its own timeout.
+            timeout=aiohttp.ClientTimeout(connect=CONNECT_TIMEOUT_SECONDS),
         )
 
     async def __aenter__(self) -> Self:
@@ -60,7 +61,7 @@ class LlmClient:
         parser = CompletionStreamParser()
         try:
             async with await self._post_with_retries(build_request_body(request)) as response:
-                while not parser.is_done and (data := await response.content.readany()):
+                while not parser.is_done and (data := await _read_available_bytes(response)):
                     if text := parser.parse_bytes(data):
                         yield TextDelta(text)
         except _PromptFilteredError:
@@ -76,11 +77,11 @@ class LlmClient:
     async def _post_with_retries(self, body: dict[str, Any]) -> aiohttp.ClientResponse:
         for attempt_index in range(MAX_ATTEMPT_COUNT - 1):
             try:
-                return await self._post_request(body)
+                return await _wait_for_provider(self._post_request(body))
             except TransientLlmError as error:
                 await asyncio.sleep(compute_retry_delay(error, attempt_index=attempt_index))
 
-        return await self._post_request(body)
+        return await _wait_for_provider(self._post_request(body))
 
     async def _post_request(self, body: dict[str, Any]) -> aiohttp.ClientResponse:
         url = f"{settings.LLM_BASE_URL}/chat/completions"
@@ -99,6 +100,15 @@ class LlmClient:
         raise build_status_error(
             status=response.status, headers=response.headers, error_code=error_code
         )
+
+
+async def _read_available_bytes(response: aiohttp.ClientResponse) -> bytes:
+    return response.content.read_nowait() or await _wait_for_provider(response.content.readany())
+
+
+async def _wait_for_provider(operation: Awaitable[T]) -> T:
+    async with asyncio.timeout(settings.LLM_READ_TIMEOUT_SECONDS):
+        return await operation
 
 
 def _parse_error_code(body: bytes) -> object:

@@ -19,12 +19,11 @@ def save_reply_progress(*, contents_by_id: Mapping[UUID, str]) -> set[UUID]:
         id__in=contents_by_id.keys(), status=MessageStatus.STREAMING
     ).values_list("id", flat=True)
 
-    # A locked row is being ended or deleted. Waiting for it would delay other users' replies.
-    replies = [
-        Message(id=reply_id, content=contents_by_id[reply_id], updated_at=timezone.now())
-        for reply_id in streaming_ids.select_for_update(skip_locked=True)
-    ]
-    Message.objects.bulk_update(replies, ["content", "updated_at"])
+    # A skipped row is being ended or deleted. Waiting for it would delay other users' replies.
+    locked_ids = list(streaming_ids.select_for_update(skip_locked=True))
+    replies = [Message(id=reply_id, content=contents_by_id[reply_id]) for reply_id in locked_ids]
+    Message.objects.bulk_update(replies, ["content"])
+    Message.objects.filter(id__in=locked_ids).update(updated_at=timezone.now())
     return set(streaming_ids)
 
 

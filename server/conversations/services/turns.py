@@ -20,7 +20,7 @@ from conversations.models import (
     MessageRole,
     MessageStatus,
 )
-from conversations.selectors import filter_own_messages, list_messages, lock_message
+from conversations.selectors import get_message, list_messages, lock_message
 from core.errors import ConflictError
 
 MAX_HISTORY_MESSAGE_COUNT = 20
@@ -52,17 +52,17 @@ class RepeatedTurn:
 def start_turn(*, user: User, request: TurnRequest) -> Turn | RepeatedTurn:
     """Store the user's message and an empty streaming reply, once per `reply_id`."""
     locked_user = lock_user(user_id=user.id)
-    stored_messages = (
-        filter_own_messages(user=user)
-        .filter(conversation_id=request.conversation_id)
-        .in_bulk([request.message_id, request.reply_id])
+    stored_ids = set(
+        Message.objects.filter(
+            conversation_id=request.conversation_id, id__in=[request.message_id, request.reply_id]
+        ).values_list("id", flat=True)
     )
-    if request.reply_id in stored_messages:
-        return RepeatedTurn(stored_messages[request.reply_id])
+    if request.reply_id in stored_ids:
+        return RepeatedTurn(get_message(user=user, message_id=request.reply_id))
 
     _touch_or_create_conversation(user=user, request=request)
     try:
-        if request.message_id in stored_messages:
+        if request.message_id in stored_ids:
             return _replace_reply(locked_user=locked_user, request=request)
         consume_locked_quota(locked_user=locked_user)
         return _append_turn(request)

@@ -2,8 +2,9 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 
 from django.db import connection, transaction
+from django.utils import timezone
 
-from conversations.models import Message
+from conversations.models import STALE_REPLY_TIMEOUT, Message
 from conversations.services.replies import save_reply_progress
 from conversations.tests.factories import MessageFactory
 
@@ -21,6 +22,14 @@ def test_each_reply_of_a_batch_gets_its_own_content():
     save_reply_progress(contents_by_id=contents_by_id)
 
     assert read_contents() == contents_by_id
+
+
+def test_saved_reply_is_not_stale():
+    reply = MessageFactory(status="streaming", updated_at=timezone.now() - STALE_REPLY_TIMEOUT)
+
+    save_reply_progress(contents_by_id={reply.id: "Miso"})
+
+    assert Message.objects.get().effective_status == "streaming"
 
 
 def test_stopped_reply_keeps_its_content():
