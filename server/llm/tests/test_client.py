@@ -1,3 +1,4 @@
+import socket
 import threading
 from datetime import UTC, datetime
 
@@ -118,6 +119,15 @@ async def test_filtered_prompt_is_a_refusal(fake_llm):
     fake_llm.queue_error(400, code="content_filter")
 
     assert await collect_events() == [CompletionEnd(FinishReason.REFUSAL)]
+
+
+async def test_provider_that_sends_no_headers_times_out(settings):
+    settings.LLM_READ_TIMEOUT_SECONDS = 0.05
+
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        settings.LLM_BASE_URL = f"http://127.0.0.1:{server.getsockname()[1]}"
+        with pytest.raises(LlmError, match="Timeout"):
+            await collect_events()
 
 
 async def test_stalled_stream_times_out(fake_llm, settings):
