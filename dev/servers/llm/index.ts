@@ -43,7 +43,7 @@ function answerRequest(request: CompletionRequest): FakeReply {
 /** A Chat Completions endpoint that answers from scenarios, or from a reply that a test scripted. */
 export function createFakeLlm(): Hono {
   const scriptsByPrompt = new Map<string, Script>();
-  const resumeEvents = new EventEmitter();
+  const resumeEvents = new EventEmitter().setMaxListeners(Infinity);
   const app = new Hono();
 
   app.post('/scripts', async (context) => {
