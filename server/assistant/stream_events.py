@@ -6,12 +6,14 @@ from conversations.models import Message
 from conversations.serializers import MessageSerializer
 
 KEEP_ALIVE_COMMENT = b":\n\n"
+# iOS can hold back roughly the first 500 bytes of a response.
+PADDING_COMMENT = b":" + b" " * 1024 + b"\n\n"
 # Shared, because a new serializer spends longer building its fields than serializing a message.
 MESSAGE_SERIALIZER = MessageSerializer()
 
 
 def encode_start_event() -> bytes:
-    return _encode_event({"type": "start"})
+    return PADDING_COMMENT + _encode_event({"type": "start"})
 
 
 def encode_delta_event(text: str) -> bytes:
