@@ -24,6 +24,8 @@ it.each([
   ['a reminder due earlier today', buildReminder({ dueAt: '2027-03-10T07:00Z' }), ['overdue']],
   ['a reminder ticked today', buildReminder({ dueAt: '2027-03-10T07:00Z', done: true }), [0]],
   ['an older ticked reminder', buildReminder({ dueAt: '2027-03-09T07:00Z', done: true }), ['past']],
+  ['an alarm that rang today', buildReminder({ dueAt: '2027-03-10T07:00Z', isAlarm: true }), [0]],
+  ['an older alarm', buildReminder({ dueAt: '2027-03-09T07:00Z', isAlarm: true }), ['past']],
   ['an event that is over', buildEvent({ start: '2027-03-09T14:00Z' }), ['past']],
   ['an event just after local midnight', buildEvent({ start: '2027-03-10T23:00Z' }), [1]],
   ['an event in the last minute of day 30', buildEvent({ start: '2027-04-08T21:59Z' }), [29]],

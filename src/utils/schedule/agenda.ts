@@ -54,9 +54,9 @@ function getDayIndex(instant: number, { today, timeZone }: AgendaRange): number 
   return (getDayStart(toWallClock(instant, timeZone)) - today) / millisecondsInDay;
 }
 
-/** A series is overdue for its latest occurrence only, and a repeating alarm never is. */
+/** A series is overdue for its latest occurrence only, and an alarm or timer never is. */
 function findOverdueStart(item: ScheduleItem, now: number): number | undefined {
-  if (item.kind === 'event' || (item.isAlarm && item.recurrence)) {
+  if (item.kind === 'event' || item.isAlarm) {
     return undefined;
   }
 
