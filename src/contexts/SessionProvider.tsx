@@ -16,6 +16,8 @@ import type { SignInResult } from '../types/api';
 
 interface SessionContextValue {
   status: SessionState['status'];
+  /** The server ended the last session, and the user has not signed in since. */
+  wasRevoked: boolean;
   signIn: (signInResult: SignInResult) => Promise<void>;
   /** Ends the session and removes the user's data from this phone, unsent writes included. */
   signOut: () => Promise<void>;
@@ -32,7 +34,8 @@ interface SessionProviderProps {
 export function SessionProvider({ apiUrl, children }: SessionProviderProps): ReactElement {
   const adapters = useAdapters();
   const [session] = useState(() => new Session(adapters, apiUrl));
-  const { status, userStore } = useSyncExternalStore(session.subscribe, session.getState);
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const { status, userStore } = state;
 
   useEffect(() => trackDeviceState(adapters.connectivity, apiUrl), [adapters, apiUrl]);
 
@@ -43,6 +46,7 @@ export function SessionProvider({ apiUrl, children }: SessionProviderProps): Rea
 
   const contextValue = {
     status,
+    wasRevoked: state.status === 'signedOut' && state.wasRevoked,
     signIn: session.signIn,
     signOut: session.signOut,
     reloadSession: () => void session.load(),

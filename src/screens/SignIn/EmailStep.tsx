@@ -6,7 +6,8 @@ import { useEmailSubmission } from './hooks/useEmailSubmission';
 import { PasskeySignInButton } from './PasskeySignInButton';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { KEYBOARD_BOTTOM_OFFSET, useStyles } from './SignIn.styles';
-import { BrandMark, Button, FadeIn, Text, TextField } from '../../components/shared';
+import { Banner, BrandMark, Button, FadeIn, Text, TextField } from '../../components/shared';
+import { useSession } from '../../contexts/SessionProvider';
 
 const FORM_FADE_DELAY_MS = 120;
 
@@ -23,6 +24,7 @@ export function EmailStep({
 }: EmailStepProps): ReactElement {
   const { t } = useTranslation('signIn');
   const styles = useStyles();
+  const { wasRevoked } = useSession();
   const { submitEmail, isPending, fieldError, requestError } = useEmailSubmission(
     emailText,
     onCodeSent,
@@ -45,6 +47,7 @@ export function EmailStep({
       </FadeIn>
 
       <FadeIn delayMs={FORM_FADE_DELAY_MS} style={styles.form}>
+        {wasRevoked && <Banner tone="warning" icon="log-out" message={t('signedOutNotice')} />}
         <TextField
           label={t('email.label')}
           placeholder={t('email.placeholder')}

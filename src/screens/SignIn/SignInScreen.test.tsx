@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../dev/adapters';
 import { createErrorResponse } from '../../../dev/api/responses';
@@ -25,6 +25,15 @@ function findChatTab() {
 }
 
 describe('e-mail step', () => {
+  it('opens with an explanation after a 401', async () => {
+    const { api } = await renderApp();
+
+    api.rows.token = 'revoked';
+    act(() => api.publishChange('conversations'));
+
+    expect(await screen.findByText(/This phone was signed out/)).toBeOnTheScreen();
+  });
+
   it('requests a code for the trimmed, lower-case address', async () => {
     const { api } = await renderApp({ isSignedIn: false });
 

@@ -8,7 +8,8 @@ import { signOut } from '../api/generated';
 
 /** `unreadable` means that the phone's storage failed, which is not a sign-out. */
 export type SessionState =
-  | { status: 'loading' | 'unreadable' | 'signedOut'; userStore: null }
+  | { status: 'loading' | 'unreadable'; userStore: null }
+  | { status: 'signedOut'; userStore: null; wasRevoked: boolean }
   | { status: 'signedIn'; userStore: UserStore };
 
 /** Owns the token, and opens and closes the user's store with it. */
@@ -57,9 +58,9 @@ export class Session extends Subscribable {
   }
 
   /** Keeps unsent writes and drafts, for the same user's next sign-in. */
-  private async endSession(): Promise<void> {
+  private async endSession({ wasRevoked = false } = {}): Promise<void> {
     const { userStore } = this.state;
-    this.setSignedOut();
+    this.setSignedOut({ wasRevoked });
     await Promise.all([
       removeStoredSession(this.adapters.secureStorage),
       userStore?.removeSyncedData(),
@@ -71,9 +72,9 @@ export class Session extends Subscribable {
     this.setState({ status: 'signedIn', userStore });
   }
 
-  private setSignedOut(): void {
+  private setSignedOut({ wasRevoked = false } = {}): void {
     this.connect(undefined);
-    this.setState({ status: 'signedOut', userStore: null });
+    this.setState({ status: 'signedOut', userStore: null, wasRevoked });
   }
 
   private connect(token: string | undefined): ApiConnection {
@@ -84,7 +85,7 @@ export class Session extends Subscribable {
       onUnauthorized: () => {
         // A late 401 for an earlier token must not end the current session.
         if (token && connection === this.connection) {
-          void this.endSession();
+          void this.endSession({ wasRevoked: true });
         }
       },
     };
