@@ -14,6 +14,7 @@ import { getErrorMessage } from '../i18n/errorMessage';
 import { cancelBuild, createBuild } from '../services/api/generated';
 import { appsQuery } from '../services/miniApps/apps';
 import { openBuildsQuery, storeBuild } from '../services/miniApps/builds';
+import { removePreviewValues } from '../services/miniApps/previewValues';
 import type { Build, BuildDetail, ImprovementBuildRequest, NewAppBuildRequest } from '../types/api';
 import { isBuildRunning } from '../utils/buildStages';
 
@@ -65,12 +66,15 @@ export function useStartBuild(
 }
 
 export function useCancelBuild(): UseMutationResult<BuildDetail, Error, string> {
-  const { cache } = useUserStore();
+  const { cache, drafts } = useUserStore();
   const { showToast } = useOverlays();
 
   return useMutation({
     mutationFn: async (buildId: string) => (await cancelBuild({ path: { buildId } })).data,
-    onSuccess: (build) => storeBuild(cache, build),
+    async onSuccess(build) {
+      await storeBuild(cache, build);
+      await removePreviewValues(drafts, build.id);
+    },
     onError: (error) => showToast({ message: getErrorMessage(error) }),
   });
 }

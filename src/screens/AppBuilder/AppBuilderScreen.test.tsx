@@ -5,6 +5,7 @@ import { createErrorResponse } from '../../../dev/api/responses';
 import { buildAppBuild } from '../../../dev/testing/appBuilders';
 import { pressButton } from '../../../dev/testing/chat';
 import { getSandboxProps, postSandboxMessage, renderMyApps } from '../../../dev/testing/miniApps';
+import { restartApp } from '../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
 
@@ -120,6 +121,21 @@ it('runs the saved app with what was entered in the preview', async () => {
   await pressButton('Save');
 
   await screen.findByText('Version 1');
+  expect(getSandboxProps().html).toContain('Monstera');
+});
+
+it('keeps what was entered in the preview across a restart', async () => {
+  const api = createFakeApi();
+  api.rows.builds.push(buildAppBuild({ status: 'done' }));
+  const environment = await renderMyApps({ api });
+  await pressButton(/Habit Tracker/);
+  await postSandboxMessage({ type: 'write', key: 'plants', value: '["Monstera"]' });
+
+  await restartApp(environment);
+  fireEvent.press(await screen.findByRole('tab', { name: /My Apps/ }));
+  await pressButton(/Habit Tracker/);
+
+  await screen.findByRole('button', { name: 'Save' });
   expect(getSandboxProps().html).toContain('Monstera');
 });
 

@@ -1,21 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useStyles } from './AppBuilder.styles';
+import { usePreviewValues } from './hooks/usePreviewValues';
 import { useSaveApp } from './hooks/useSaveApp';
 import { StartOverButton } from './StartOverButton';
 import { AppSandbox } from '../../components/apps/AppSandbox';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { Banner, BarHeader, Button, Screen, Text } from '../../components/shared';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import type { BuildDetail } from '../../types/api';
 import type { StoredValues, ValueWrite } from '../../utils/sandbox/storedValues';
-
-const NO_VALUES: StoredValues = new Map();
 
 interface PreviewStepProps {
   build: BuildDetail;
@@ -29,26 +27,29 @@ export function PreviewStep({
   build,
   onFixError,
   onWriteAfterSave,
-}: PreviewStepProps): ReactElement {
+}: PreviewStepProps): ReactElement | null {
   const { t } = useTranslation(['apps', 'common']);
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { mutate: saveApp, error, isIdle, isPending } = useSaveApp(build);
-  const [values, setValues] = useState(NO_VALUES);
-  useUnsavedChangesGuard(values.size > 0);
+  const { values, updateValues } = usePreviewValues(build.id);
+
+  if (!values) {
+    return null;
+  }
 
   function handleWrite(write: ValueWrite, nextValues: StoredValues): void {
-    setValues(nextValues);
+    updateValues(nextValues);
     if (!isIdle) {
       onWriteAfterSave(write);
     }
   }
 
-  function saveAndFix(errorMessage: string): void {
+  const saveAndFix = (errorMessage: string): void => {
     onFixError(errorMessage);
     saveApp(values);
-  }
+  };
 
   return (
     <Screen edges={['top', 'bottom']} avoidsKeyboard>
@@ -61,7 +62,7 @@ export function PreviewStep({
       <AppSandbox
         appHtml={build.html}
         title={build.name}
-        initialValues={NO_VALUES}
+        initialValues={values}
         onWrite={handleWrite}
         onFixError={saveAndFix}
       />

@@ -5,13 +5,14 @@ import { saveApp } from '../../../services/api/generated';
 import { playHaptic } from '../../../services/haptics';
 import { storeEditedApp } from '../../../services/miniApps/apps';
 import { storeBuild } from '../../../services/miniApps/builds';
+import { removePreviewValues } from '../../../services/miniApps/previewValues';
 import type { BuildDetail, MiniAppDetail } from '../../../types/api';
 import type { StoredValues } from '../../../utils/sandbox/storedValues';
 
 export function useSaveApp(
   build: BuildDetail,
 ): UseMutationResult<MiniAppDetail, Error, StoredValues> {
-  const { cache } = useUserStore();
+  const { cache, drafts } = useUserStore();
 
   return useMutation({
     async mutationFn(previewValues: StoredValues) {
@@ -22,6 +23,7 @@ export function useSaveApp(
       playHaptic('confirm');
       await storeEditedApp(cache, app);
       await storeBuild(cache, { ...build, appId: app.id, html: '' });
+      await removePreviewValues(drafts, build.id);
     },
     onError: () => playHaptic('failure'),
   });
