@@ -1,10 +1,14 @@
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from accounts.models import User
+from smart_home.models import HomeLink
+from smart_home.selectors import find_link, list_devices
+from smart_home.types import Device
 
 
 class InputMode(StrEnum):
@@ -25,3 +29,12 @@ class RequestContext:
     @property
     def local_time(self) -> datetime:
         return self.composed_at.astimezone(self.time_zone)
+
+    @cached_property
+    def home_link(self) -> HomeLink | None:
+        return find_link(user=self.user)
+
+    @cached_property
+    def devices(self) -> list[Device]:
+        """Loaded once, for every reading of the sentence and for the proposal."""
+        return list_devices(user=self.user)

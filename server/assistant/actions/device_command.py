@@ -20,7 +20,7 @@ from assistant.types import RequestContext
 from conversations.actions import ActionState
 from smart_home.capabilities import MAX_COMMAND_DEVICE_COUNT
 from smart_home.matching import DeviceQuery, MatchKind, match_devices
-from smart_home.selectors import get_command_targets, get_link, list_devices
+from smart_home.selectors import get_command_targets, get_link
 from smart_home.serializers import CommandSerializer
 from smart_home.services.devices import send_device_command
 from smart_home.types import Command, CommandOutcome, Device, Domain
@@ -57,13 +57,12 @@ class ArgumentsSerializer(CommandSerializer):
 
 
 def propose_action(arguments: dict[str, Any], context: RequestContext) -> Proposal:
-    devices = list_devices(user=context.user)
-    if not devices:
+    if not context.devices:
         raise ClarificationError(NO_DEVICES_ANSWER)
 
     command: Command = arguments.pop("command")
     query = DeviceQuery(**arguments)
-    match = match_devices(devices=devices, query=query, command=command.name)
+    match = match_devices(devices=context.devices, query=query, command=command.name)
     if match.kind not in _MAX_DEVICE_COUNTS or len(match.devices) > _MAX_DEVICE_COUNTS[match.kind]:
         raise ClarificationError(describe_mismatch(match, query, command))
 

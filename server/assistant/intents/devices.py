@@ -6,7 +6,6 @@ from assistant.types import RequestContext
 from llm.types import ToolCall
 from smart_home.matching import DeviceQuery, MatchKind, match_devices
 from smart_home.names import get_terms
-from smart_home.selectors import find_link, list_devices
 
 MAX_BRIGHTNESS = 255
 
@@ -32,7 +31,7 @@ def resolve_device_command(
     if query is None or not has_only_known_terms(query.name, context):
         return None
 
-    match = match_devices(devices=list_devices(user=context.user), query=query, command=command)
+    match = match_devices(devices=context.devices, query=query, command=command)
     if match.is_approximate or match.kind not in (MatchKind.SELECTED, MatchKind.AMBIGUOUS):
         return None
 
@@ -50,7 +49,7 @@ def resolve_device_command(
 
 def has_only_known_terms(name: str, context: RequestContext) -> bool:
     """Rule out an exact match for `name` without loading and searching the devices."""
-    link = find_link(user=context.user)
+    link = context.home_link
     return link is not None and get_terms(name) <= set(link.device_terms.split())
 
 
