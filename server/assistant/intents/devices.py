@@ -6,8 +6,7 @@ from assistant.types import RequestContext
 from llm.types import ToolCall
 from smart_home.matching import DeviceQuery, MatchKind, match_devices
 from smart_home.names import get_terms
-
-MAX_BRIGHTNESS = 255
+from smart_home.types import MAX_BRIGHTNESS
 
 QUANTIFIER_PATTERN = re.compile(r"^(?:all(?: of)?|each(?: and every)?|every(?: single)?) ")
 HOME = r"(?:(?:the|my|our) )?(?:(?:whole|entire) )?(?:house|home|apartment|flat)"
